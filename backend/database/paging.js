@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { typed, whole } from '../../rules/fields.js';
+import { sql, when } from './sql.js';
+
+const USUAL_PAGE = 100;
+const LARGEST_PAGE = 500;
+
+const readCursor = (position) => (cursor) => {
+    try {
+        return position.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+    } catch {
+        return null;
+    }
+};
+
+/** The query of a list route: its `filters`, a `limit`, and a `cursor` that holds a `position` in the list's order. */
+export const pagedQuery = (filters = {}, position = z.int().min(0)) =>
+    z.object({
+        ...filters,
+        limit: z.coerce.number('Enter a number.').pipe(whole(1, LARGEST_PAGE)).default(USUAL_PAGE),
+        cursor: typed(readCursor(position), 'Pass back the cursor exactly as it came.').optional(),
+    });
+
+/** Runs an ordered statement for one page of `{items, next}`. */
+export const readPage = async (db, statement, { limit }, positionOf = (row) => row.seq) => {
+    const rows = await db.rows(sql`${statement} LIMIT ${limit + 1}`);
+    const items = rows.slice(0, limit);
+    const position = rows.length > limit && JSON.stringify(positionOf(items.at(-1)));
+    return { items, next: position ? Buffer.from(position).toString('base64url') : null };
+};
+
+/** A page, newest first, of a statement that ends in a WHERE clause and has one `seq` column. */
+export const readNewest = (db, statement, page) =>
+    readPage(db, sql`${statement} ${when(page.cursor, sql`AND seq < ${page.cursor}`)} ORDER BY seq DESC`, page);
+
+export const wholeList = (items) => ({ items, next: null });

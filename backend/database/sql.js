@@ -1,0 +1,20 @@
+import sql, { empty, join, raw } from 'sql-template-tag';
+import { snakeCase } from '../support/casing.js';
+
+export { sql };
+
+export const when = (condition, fragment) => (condition ? fragment : empty);
+
+/**
+ * Rows as a table called `given`, so that one statement serves any number of them.
+ * `types` names each field's SQL type. The column `position` counts the rows from 1.
+ */
+export const given = (rows, types) => {
+    const fields = Object.keys(types);
+    const arrays = fields.map((field) => sql`${rows.map((row) => row[field] ?? null)}::${raw(types[field])}[]`);
+    return sql`unnest(${join(arrays)}) WITH ORDINALITY AS given(${raw(fields.map(snakeCase).join())}, position)`;
+};
+
+/** `column = value` for each of the named fields of a record. */
+export const assignments = (record, fields) =>
+    join(fields.map((field) => sql`${raw(`"${snakeCase(field)}"`)} = ${record[field]}`));

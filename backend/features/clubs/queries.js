@@ -1,0 +1,54 @@
+import { assignments, sql } from '../../database/sql.js';
+import { digest, randomCode } from '../../support/secrets.js';
+
+const EDITABLE = [
+    'name',
+    'plan',
+    'timeZone',
+    'bankName',
+    'sortCode',
+    'accountNo',
+    'bookingEnabled',
+    'perOutingBilling',
+    'gaugeStationId',
+    'lat',
+    'lon',
+];
+
+const CLUBS = sql`
+    SELECT clubs.*, (SELECT count(*) FROM members WHERE club_id = clubs.id AND status = 'active') AS member_count
+    FROM clubs`;
+
+export const insertClub = (db, { name, timeZone, plan }) =>
+    db.row(sql`
+        INSERT INTO clubs (name, time_zone, plan, join_code) VALUES (${name}, ${timeZone}, ${plan}, ${randomCode(8)})
+        RETURNING id`);
+
+export const findClub = (db, id) => db.row(sql`${CLUBS} WHERE id = ${id}`);
+
+export const listClubs = (db) =>
+    db.rows(sql`SELECT id, name, plan, time_zone, member_count FROM (${CLUBS}) club ORDER BY name`);
+
+export const lockClub = (db, id) => db.row(sql`SELECT * FROM clubs WHERE id = ${id} FOR NO KEY UPDATE`);
+
+export const saveClub = (db, club) =>
+    db.rows(sql`UPDATE clubs SET ${assignments(club, EDITABLE)} WHERE id = ${club.id}`);
+
+/** The club that a joining code or a live owner code opens. */
+export const lockClubByCode = (db, code) =>
+    db.row(sql`
+        SELECT * FROM clubs
+        WHERE join_code = ${code}
+            OR id = (SELECT club_id FROM owner_codes WHERE hash = ${digest(code)} AND expires_at > now())
+        FOR NO KEY UPDATE`);
+
+export const issueOwnerCode = async (db, clubId) => {
+    const code = randomCode(12);
+    await db.rows(sql`
+        INSERT INTO owner_codes (club_id, hash, expires_at) VALUES (${clubId}, ${digest(code)}, now() + interval '7 days')
+        ON CONFLICT (club_id) DO UPDATE SET hash = excluded.hash, expires_at = excluded.expires_at`);
+    return code;
+};
+
+export const spendOwnerCode = (db, code) =>
+    db.row(sql`DELETE FROM owner_codes WHERE hash = ${digest(code)} RETURNING club_id`);

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { id, instant, optionalText } from '../../../rules/fields.js';
+import { cancellation, newSession, sessionChanges } from '../../../rules/sessions.js';
+import { pagedQuery, wholeList } from '../../database/paging.js';
+import { cancelSession } from './cancelSession.js';
+import { describeSession } from './describeSession.js';
+import { listSquads } from './queries.js';
+import { editSession, scheduleSession } from './scheduleSession.js';
+import { listSessions } from './viewQueries.js';
+
+const SESSIONS = '/clubs/:clubId/sessions';
+
+export default [
+    {
+        method: 'get',
+        path: SESSIONS,
+        access: 'member',
+        query: pagedQuery(
+            { from: instant.optional(), to: instant.optional(), squad: optionalText(60) },
+            z.tuple([instant, id]),
+        ),
+        handle: ({ db, member, query }) => listSessions(db, member, query),
+    },
+    {
+        method: 'post',
+        path: SESSIONS,
+        access: 'sessions.manage',
+        body: newSession,
+        status: 201,
+        handle: scheduleSession,
+    },
+    { method: 'get', path: `${SESSIONS}/:id`, access: 'member', handle: describeSession },
+    { method: 'patch', path: `${SESSIONS}/:id`, access: 'sessions.manage', body: sessionChanges, handle: editSession },
+    {
+        method: 'post',
+        path: `${SESSIONS}/:id/cancel`,
+        access: 'sessions.manage',
+        body: cancellation,
+        handle: cancelSession,
+    },
+    {
+        method: 'get',
+        path: '/clubs/:clubId/squads',
+        access: 'member',
+        handle: async ({ db, club }) => wholeList(await listSquads(db, club.id)),
+    },
+];

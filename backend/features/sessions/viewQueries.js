@@ -1,0 +1,43 @@
+// Sessions as one member sees them: each with their own answer, seat and charge.
+import { NO_ANSWER } from '../../../rules/answering.js';
+import { MAX_SESSION_DAYS } from '../../../rules/sessions.js';
+import { readPage } from '../../database/paging.js';
+import { sql, when } from '../../database/sql.js';
+import { SESSION_STATUS } from './queries.js';
+
+const seenBy = (member) => sql`
+    SELECT sessions.*, ${SESSION_STATUS} AS status,
+        (SELECT name FROM members WHERE id = sessions.coach_id) AS coach_name,
+        (SELECT name FROM members WHERE id = sessions.cancelled_by) AS cancelled_by_name,
+        (SELECT count(*) FROM attendance WHERE session_id = sessions.id AND state = 'signed_up') AS signed_up_count,
+        coalesce((
+            SELECT json_build_object('state', state, 'version', version, 'late', late, 'reason', reason)
+            FROM attendance WHERE session_id = sessions.id AND member_id = ${member.id}
+        ), ${NO_ANSWER}) AS my_answer,
+        (
+            SELECT json_build_object('seat', seat, 'boatName', boats.name, 'boatClass', boats.class)
+            FROM crew_seats JOIN crews ON crews.id = crew_id JOIN boats ON boats.id = crews.boat_id
+            WHERE crew_seats.session_id = sessions.id AND member_id = ${member.id}
+        ) AS my_seat,
+        (
+            SELECT json_build_object('amountPence', amount_pence, 'status', status, 'method', method)
+            FROM charges WHERE session_id = sessions.id AND member_id = ${member.id}
+            ORDER BY status IN ('due', 'paid') DESC, seq DESC LIMIT 1
+        ) AS my_charge
+    FROM sessions WHERE sessions.club_id = ${member.clubId}`;
+
+export const viewSessions = (db, member, ids) =>
+    db.rows(sql`${seenBy(member)} AND id = ANY(${ids}) ORDER BY start, id`);
+
+export const listSessions = (db, member, { from, to, squad, cursor, limit }) =>
+    readPage(
+        db,
+        sql`${seenBy(member)}
+            ${when(from, sql`AND "end" > ${from} AND start >= ${from}::timestamptz - ${`${MAX_SESSION_DAYS * 24} hours`}::interval`)}
+            ${when(to, sql`AND start < ${to}`)}
+            ${when(squad, sql`AND (squad IS NULL OR lower(squad) = lower(${squad}))`)}
+            ${when(cursor, sql`AND (start, id) > (${cursor?.[0]}, ${cursor?.[1]})`)}
+            ORDER BY start, id`,
+        { limit },
+        (session) => [session.start, session.id],
+    );

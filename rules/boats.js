@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { flag, oneOf, text } from './fields.js';
+
+export const BOAT_CLASSES = {
+    '1x': { name: 'Single scull', seats: 1, sculling: true, hasCox: false },
+    '2x': { name: 'Double scull', seats: 2, sculling: true, hasCox: false },
+    '2-': { name: 'Pair', seats: 2, sculling: false, hasCox: false },
+    '2+': { name: 'Coxed pair', seats: 2, sculling: false, hasCox: true },
+    '4x': { name: 'Quad', seats: 4, sculling: true, hasCox: false },
+    '4x+': { name: 'Coxed quad', seats: 4, sculling: true, hasCox: true },
+    '4-': { name: 'Four', seats: 4, sculling: false, hasCox: false },
+    '4+': { name: 'Coxed four', seats: 4, sculling: false, hasCox: true },
+    '8+': { name: 'Eight', seats: 8, sculling: false, hasCox: true },
+};
+
+export const newBoat = z.object({
+    name: text(60, 'Give the boat a name.'),
+    class: oneOf(Object.keys(BOAT_CLASSES)),
+    bookable: flag.default(true),
+});
+
+/** Why a boat cannot be booked, taken out or crewed, or null when it can. */
+export const whyUnavailable = ({ name, status }) =>
+    status === 'available' ? null : `${name} is ${status.replace(/_/g, ' ')}.`;

@@ -1,0 +1,41 @@
+import moment from 'moment-timezone';
+
+export const DEFAULT_TIME_ZONE = 'Europe/London';
+export const DAY = 'YYYY-MM-DD';
+
+/** The zone's proper spelling, or null when there is no such zone. */
+export const readTimeZone = (typed) => moment.tz.zone(typed.trim().replace(/\s+/g, '_'))?.name ?? null;
+
+export const millis = (instant) => new Date(instant).getTime();
+
+/** Reckons and words times in a club's zone. Each function takes an instant or a YYYY-MM-DD day. */
+export const clubTime = (timeZone) => {
+    const at = (when = Date.now()) => moment.tz(when, timeZone);
+    const worded = (pattern) => (when) => at(when).format(pattern);
+    const dated = (pattern) => (when) => at(when).format(at(when).isSame(at(), 'year') ? pattern : `${pattern} YYYY`);
+    const clock = worded('HH:mm');
+    const shortDay = dated('ddd D MMM');
+
+    return {
+        timeZone,
+        at,
+        day: worded(DAY),
+        clock,
+        shortDay,
+        longDay: dated('ddd D MMMM'),
+        dayAndClock: (when) => `${shortDay(when)}, ${clock(when)}`,
+        span: (start, end) =>
+            at(start).isSame(at(end), 'day')
+                ? `${clock(start)}–${clock(end)}`
+                : `${clock(start)} to ${shortDay(end)}, ${clock(end)}`,
+        recently: (when) =>
+            at(when).calendar(at(), {
+                sameDay: '[Today], HH:mm',
+                lastDay: '[Yesterday], HH:mm',
+                nextDay: '[Tomorrow], HH:mm',
+                nextWeek: `[${shortDay(when)}]`,
+                lastWeek: `[${shortDay(when)}]`,
+                sameElse: `[${shortDay(when)}]`,
+            }),
+    };
+};

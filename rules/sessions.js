@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { millis } from './clubTime.js';
+import { id, instant, oneOf, optionalText, pence, text, whole } from './fields.js';
+
+export const SESSION_TYPES = ['water', 'land', 'erg', 'event'];
+export const MAX_SESSION_DAYS = 31;
+
+const sessionFields = z.object({
+    title: text(120, 'Give the session a title.'),
+    type: oneOf(SESSION_TYPES),
+    start: instant,
+    end: instant,
+    place: optionalText(120),
+    squad: optionalText(60),
+    coachId: id.optional(),
+    capacity: whole(1, 100_000).nullish(),
+    feePence: pence(0).optional(),
+});
+
+/** What is wrong with a session's end, given its start, or null. */
+export const endFault = ({ start, end }) => {
+    const days = (millis(end) - millis(start)) / 86_400_000;
+    if (days <= 0) return 'The end must be after the start.';
+    return days > MAX_SESSION_DAYS ? `A session lasts at most ${MAX_SESSION_DAYS} days.` : null;
+};
+
+export const newSession = sessionFields.refine((session) => !endFault(session), {
+    path: ['end'],
+    error: (issue) => endFault(issue.input),
+});
+
+export const sessionChanges = sessionFields.partial();
+
+export const cancellation = z.object({ reason: text(500, 'Say why, so that your rowers know.') });
+
+export const hasStarted = (session, now) => now >= millis(session.start);
+
+export const isOver = (session, now) => now >= millis(session.end);
+
+/** What a club calls it in a sentence. */
+export const nounFor = (session) => ({ water: 'outing', event: 'event' })[session.type] ?? 'session';
+
+/** A session with no squad is for the whole club. */
+export const isForSquad = (session, squad) => !squad || !session.squad || session.squad === squad;

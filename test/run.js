@@ -1,0 +1,54 @@
+// Runs the node:test files under the given paths. --postgres runs them on PostgreSQL; --browser builds the app first.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, readdirSync, rmSync, statSync } from 'node:fs';
+import { availableParallelism, tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { parseArgs } from 'node:util';
+import { findBrowser, NO_BROWSER } from '../dev/findBrowser.js';
+import { spawnServer } from '../dev/spawnServer.js';
+import { startTemporaryPostgres } from '../dev/temporaryPostgres.js';
+
+const { values: options, positionals: paths } = parseArgs({
+    allowPositionals: true,
+    options: { postgres: { type: 'boolean' }, browser: { type: 'boolean' }, name: { type: 'string' } },
+});
+
+const testsUnder = (path) =>
+    statSync(path).isDirectory()
+        ? readdirSync(path, { recursive: true })
+              .filter((file) => file.endsWith('.test.js'))
+              .map((file) => join(path, file))
+        : [path];
+
+if (options.browser && !findBrowser()) {
+    console.error(`${NO_BROWSER} The journeys were skipped.`);
+    process.exit(process.env.CI ? 1 : 0);
+}
+
+const scratch = mkdtempSync(join(tmpdir(), 'stakeboat-test-'));
+const postgres = options.postgres && (await startTemporaryPostgres());
+process.on('exit', () => {
+    if (postgres) postgres.stop();
+    rmSync(scratch, { recursive: true, force: true });
+});
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(1));
+
+// Making an embedded database takes seconds, so each test file starts from a copy of this one.
+const makeTemplate = async () => (await spawnServer({ DATA_DIR: join(scratch, 'template') })).stop();
+const buildApp = async () => (await import('../dev/preview/build.js')).buildPreview(join(scratch, 'preview'));
+await Promise.all([postgres || makeTemplate(), options.browser && buildApp()]);
+
+const flags = [
+    '--test',
+    '--test-reporter=spec',
+    '--test-timeout=240000',
+    `--test-concurrency=${availableParallelism()}`,
+];
+if (options.name) flags.push(`--test-name-pattern=${options.name}`);
+const env = { ...process.env, TEST_SCRATCH: scratch, TEST_POSTGRES_URL: postgres ? postgres.url : '' };
+const [code] = await once(
+    spawn(process.execPath, [...flags, ...paths.flatMap(testsUnder)], { env, stdio: 'inherit' }),
+    'close',
+);
+process.exit(code ?? 1);
