@@ -3,25 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { inHours, openClub } from '../../../dev/openClub.js';
 import { assertBooksBalance, assertRefused, balanceOf, eventually, noticesOf } from '../../../test/support/checks.js';
+import { planOuting } from '../../../test/support/outing.js';
 import { startTestServer } from '../../../test/support/server.js';
 import { connectSocket } from '../../../test/support/sockets.js';
 
 const server = await startTestServer({ LOG_LEVEL: 'silent' });
 
-const outing = async (fields, settings) => {
-    const club = await openClub(server, { perOutingBilling: true, ...settings });
-    const rower = await club.addMember({ name: 'Jamie Reid', balancePence: 500 });
-    const session = await club.addSession({ feePence: 300, ...fields });
-    const edit = (changes) => club.owner.patch(`sessions/${session.id}`, changes);
-    const cancel = () => club.owner.post(`sessions/${session.id}/cancel`, { reason: 'Gales' });
-    const chargeStates = async () => (await rower.get('charges')).items.map((charge) => charge.status);
-    return { club, owner: club.owner, rower, session, edit, cancel, chargeStates };
-};
-
-const seatInDouble = async ({ owner, rower, session }) => {
-    const boat = await owner.post('boats', { name: 'Tern', class: '2x' });
-    await owner.post('crews', { sessionId: session.id, boatId: boat.id, seats: [{ seat: 2, memberId: rower.id }] });
-};
+const outing = (fields, settings) => planOuting(server, fields, settings);
 
 test('signing up takes the fee from the balance, and withdrawing gives it back', async () => {
     const { rower, session, chargeStates } = await outing();
@@ -137,10 +125,9 @@ test('cancelling refunds everyone, late leavers too, keeps the answers and tells
 });
 
 test('leaving empties the seat and tells the coach which, and signing up again does not restore it', async () => {
-    const scene = await outing();
-    const { owner, rower, session } = scene;
+    const { owner, rower, session, seatRower } = await outing();
     await rower.answer(session, 'signed_up');
-    await seatInDouble(scene);
+    await seatRower();
     assert.equal((await rower.get(`sessions/${session.id}`)).mySeat.seat, 2);
 
     await rower.answer(session, 'unavailable');
@@ -209,11 +196,10 @@ test('a replaced answer that had already arrived is overwritten', async () => {
 });
 
 test('an answer commits with all of its effects or none, and fails nobody else’s', async () => {
-    const scene = await outing();
-    const { rower, session } = scene;
+    const { rower, session, seatRower } = await outing();
     const bystander = await outing();
     await rower.answer(session, 'signed_up');
-    await seatInDouble(scene);
+    await seatRower();
 
     const key = randomUUID();
     await server.db.query("ALTER TABLE notices ADD CONSTRAINT broken CHECK (kind <> 'seat_vacated') NOT VALID");

@@ -6,7 +6,7 @@ import { cancelSession } from './cancelSession.js';
 import { describeSession } from './describeSession.js';
 import { listSquads } from './queries.js';
 import { editSession, scheduleSession } from './scheduleSession.js';
-import { listSessions } from './viewQueries.js';
+import { listSessions, listUpcoming } from './viewQueries.js';
 
 const SESSIONS = '/clubs/:clubId/sessions';
 
@@ -37,6 +37,12 @@ export default [
         access: 'sessions.manage',
         body: cancellation,
         handle: cancelSession,
+    },
+    {
+        method: 'get',
+        path: '/clubs/:clubId/upcoming',
+        access: 'member',
+        handle: async ({ db, member }) => wholeList(await listUpcoming(db, member)),
     },
     {
         method: 'get',

@@ -26,6 +26,12 @@ const seenBy = (member) => sql`
         ) AS my_charge
     FROM sessions WHERE sessions.club_id = ${member.clubId}`;
 
+const LONGEST_SESSION = `${MAX_SESSION_DAYS * 24} hours`;
+
+// The bound on the start lets the index skip the club's history.
+const endingAfter = (instant) =>
+    sql`AND "end" > ${instant} AND start >= ${instant}::timestamptz - ${LONGEST_SESSION}::interval`;
+
 export const viewSessions = (db, member, ids) =>
     db.rows(sql`${seenBy(member)} AND id = ANY(${ids}) ORDER BY start, id`);
 
@@ -33,7 +39,7 @@ export const listSessions = (db, member, { from, to, squad, cursor, limit }) =>
     readPage(
         db,
         sql`${seenBy(member)}
-            ${when(from, sql`AND "end" > ${from} AND start >= ${from}::timestamptz - ${`${MAX_SESSION_DAYS * 24} hours`}::interval`)}
+            ${when(from, endingAfter(from))}
             ${when(to, sql`AND start < ${to}`)}
             ${when(squad, sql`AND (squad IS NULL OR lower(squad) = lower(${squad}))`)}
             ${when(cursor, sql`AND (start, id) > (${cursor?.[0]}, ${cursor?.[1]})`)}
@@ -41,3 +47,21 @@ export const listSessions = (db, member, { from, to, squad, cursor, limit }) =>
         { limit },
         (session) => [session.start, session.id],
     );
+
+/**
+ * All that Home can need, whichever squad the phone has chosen: the next 14 days, then of each squad the first few
+ * sessions with each kind of answer, and any cancelled session that the member had signed up for.
+ */
+export const listUpcoming = (db, member) =>
+    db.rows(sql`
+        ${seenBy(member)} AND id = ANY(ARRAY(
+            SELECT id FROM (
+                SELECT id, start, cancelled_at, state,
+                    row_number() OVER (PARTITION BY squad, state, cancelled_at IS NULL, start > now() ORDER BY start) AS turn
+                FROM sessions LEFT JOIN attendance ON session_id = id AND member_id = ${member.id}
+                WHERE club_id = ${member.clubId} ${endingAfter(sql`now()`)}
+            ) coming
+            WHERE start < now() + interval '14 days'
+                OR CASE WHEN cancelled_at IS NULL THEN turn <= 4 ELSE state = 'signed_up' END
+        ))
+        ORDER BY start, id`);

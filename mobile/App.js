@@ -1,0 +1,41 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import Toast from './components/Toast';
+import AppNavigation from './navigation/AppNavigation';
+import { AccountProvider } from './src/context/AccountContext';
+import { watchConnection } from './src/services/connection';
+import { loadCredentials } from './src/services/credentials';
+import { loadPreferences } from './src/services/preferences';
+import { PaletteProvider } from './src/theme';
+
+const App = () => {
+    const [isReady, setReady] = useState(false);
+
+    useEffect(() => {
+        Promise.allSettled([loadCredentials(), loadPreferences()]).then(() => setReady(true));
+        return watchConnection();
+    }, []);
+
+    return (
+        <GestureHandlerRootView style={styles.root}>
+            <SafeAreaProvider>
+                <PaletteProvider>
+                    {isReady && (
+                        <AccountProvider>
+                            <AppNavigation />
+                        </AccountProvider>
+                    )}
+                    <Toast />
+                </PaletteProvider>
+            </SafeAreaProvider>
+        </GestureHandlerRootView>
+    );
+};
+
+const styles = StyleSheet.create({
+    root: { flex: 1 },
+});
+
+export default App;

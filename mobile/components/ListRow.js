@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import { GAP, GUTTER } from '../src/theme';
+import AppText from './AppText';
+import Column from './Column';
+import Icon from './Icon';
+import IconTile from './IconTile';
+import Tap from './Tap';
+
+/** A title and its detail, after an `icon` or any `leading` part. `bare` drops the padding, for use outside a card. */
+const ListRow = ({ icon, tone, leading, title, titleTone, detail, detailLines, trailing, bare, style, ...props }) => {
+    const Surface = props.onPress ? Tap : View;
+    return (
+        <Surface style={[styles.row, !bare && styles.padded, style]} {...props}>
+            {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+            <Column fill>
+                <AppText size="strong" tone={titleTone}>
+                    {title}
+                </AppText>
+                {Boolean(detail) && (
+                    <AppText size="small" tone="second" lines={detailLines}>
+                        {detail}
+                    </AppText>
+                )}
+            </Column>
+            {trailing}
+            {props.onPress && <Icon name="chevron-forward" size={18} tone="faint" />}
+        </Surface>
+    );
+};
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
+    padded: { minHeight: 58, paddingHorizontal: GUTTER, paddingVertical: 10 },
+});
+
+export default ListRow;

@@ -1,0 +1,38 @@
+import AppText from '../../components/AppText';
+import Avatar from '../../components/Avatar';
+import ListRow from '../../components/ListRow';
+import Pill from '../../components/Pill';
+import QueryList from '../../components/QueryList';
+import Sheet from '../../components/Sheet';
+import { useClubScope } from '../../src/context/MembershipContext';
+import { sessionLabel } from '../../src/utils/sessionWords';
+
+/** The members who gave one answer to a session, with their reasons where the viewer may see those. */
+const PeopleSheet = ({ title, session, query, onClose }) => {
+    const { time, memberId } = useClubScope();
+    return (
+        <Sheet title={title} subtitle={sessionLabel(session, time)} scrolls={false} onClose={onClose}>
+            <QueryList
+                joined
+                query={query}
+                keyExtractor={(person) => person.memberId}
+                refreshControl={undefined}
+                empty={
+                    <AppText tone="second" centred>
+                        Nobody.
+                    </AppText>
+                }
+                renderItem={(person) => (
+                    <ListRow
+                        leading={<Avatar name={person.name} isMe={person.memberId === memberId} size={36} />}
+                        title={person.name}
+                        detail={person.reason}
+                        trailing={person.late && <Pill label="After the start" icon="time-outline" tone="amber" />}
+                    />
+                )}
+            />
+        </Sheet>
+    );
+};
+
+export default PeopleSheet;

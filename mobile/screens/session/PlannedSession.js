@@ -1,0 +1,28 @@
+import { occupantsOf } from '../../../rules/crews';
+import { useClubScope, useMay } from '../../src/context/MembershipContext';
+import Attendees from './Attendees';
+import CoachTools from './CoachTools';
+import LineUp from './LineUp';
+import MyAbsence from './MyAbsence';
+import NoCrews from './NoCrews';
+import SessionFacts from './SessionFacts';
+
+const PlannedSession = ({ session, isOver }) => {
+    const { memberId } = useClubScope();
+    const manages = useMay('sessions.manage');
+    const myCrew = session.crews?.find((crew) => occupantsOf(crew).some((occupant) => occupant.memberId === memberId));
+
+    return (
+        <>
+            <MyAbsence session={session} />
+            <SessionFacts session={session} />
+            {myCrew && <LineUp crew={myCrew} />}
+            <Attendees session={session} />
+            {session.crews?.map((crew) => crew !== myCrew && <LineUp key={crew.id} crew={crew} />)}
+            {session.type === 'water' && session.crews?.length === 0 && !isOver && <NoCrews session={session} />}
+            {manages && session.fees && <CoachTools session={session} />}
+        </>
+    );
+};
+
+export default PlannedSession;

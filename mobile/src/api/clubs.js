@@ -1,0 +1,3 @@
+import client from './client';
+
+export const readClub = (clubId, options) => client.get(`/clubs/${clubId}`, options);

@@ -1,0 +1,7 @@
+import client from './client';
+
+export const readNotices = (clubId, options) => client.get(`/clubs/${clubId}/notices`, options);
+
+export const readUnreadNotices = (clubId, options) => client.get(`/clubs/${clubId}/notices/unread`, options);
+
+export const markNoticesRead = (clubId, upTo) => client.post(`/clubs/${clubId}/notices/read`, upTo);

@@ -1,0 +1,2 @@
+// Settings come from the environment when the bundle is built.
+export const SERVER_URL = (process.env.STAKEBOAT_SERVER_URL || 'http://localhost:3000').replace(/\/+$/, '');
