@@ -1,0 +1,1 @@
+export default { setString: (text) => void navigator.clipboard.writeText(text) };

@@ -1,0 +1,2 @@
+// A browser already has crypto.getRandomValues.
+export {};

@@ -1,0 +1,5 @@
+import { AppRegistry } from 'react-native';
+import app from '../../../mobile/app.json';
+import '../../../mobile/index.js';
+
+AppRegistry.runApplication(app.name, { rootTag: document.getElementById('root') });

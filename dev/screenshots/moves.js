@@ -1,0 +1,14 @@
+/** Opens one of the demo's sessions by way of the calendar. */
+export const openSession = async (phone, { time }, session) => {
+    await phone.openTab('Calendar');
+    if (!time.at(session.start).isSame(time.at(), 'month')) await phone.tap('Next month');
+    await phone.choose(new RegExp(`^${time.at(session.start).format('dddd D MMMM')},`));
+    await phone.tap(new RegExp(`^${session.title} · ${time.shortDay(session.start)}`));
+    await phone.see('Session');
+};
+
+export const scrollTo = (phone, text) =>
+    phone.page
+        .getByText(text, { exact: true })
+        .last()
+        .evaluate((element) => element.scrollIntoView({ block: 'start', container: 'nearest' }));

@@ -1,0 +1,49 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { startServer } from '../backend/server.js';
+import { readSettings } from '../backend/settings.js';
+import { importAll } from '../backend/support/importAll.js';
+import { buildPreview } from './preview/build.js';
+import { servePreview } from './preview/serve.js';
+
+const here = new URL('./', import.meta.url);
+
+// Each standIns/<service>/start.js gives `{settings, link?, stop}`.
+const startStandIns = async () =>
+    Promise.all((await importAll(here, /^standIns\/\w+\/start\.js$/)).map(({ value: start }) => start()));
+
+// Each numbered file in demoClub/ adds to the same `demo`, in order.
+const fillClub = async (demo) => {
+    for (const { value: fill } of await importAll(here, /^demoClub\/\d.*\.js$/)) await fill(demo);
+};
+
+const describeForFrame = async ({ people }, standIns) => ({
+    login: { email: people.jamie.email, password: people.jamie.password },
+    links: standIns.flatMap((standIn) => standIn.link ?? []),
+    people: await Promise.all(
+        Object.values(people)
+            .filter((person) => person.note)
+            .map(async ({ get, name, note, token }) => ({ id: (await get('/me')).id, name, note, token })),
+    ),
+});
+
+/** The server, its stand-ins, the demo club and the preview, all on loopback and gone once stopped. */
+export const startDemo = async (port) => {
+    const folder = await mkdtemp(join(tmpdir(), 'stakeboat-demo-'));
+    const built = join(folder, 'preview');
+    const standIns = await startStandIns();
+    const own = { PORT: 0, DATA_DIR: join(folder, 'data'), LOG_LEVEL: 'warn', REQUESTS_PER_MINUTE: 100_000 };
+    const server = await startServer(readSettings(Object.assign(own, ...standIns.map((standIn) => standIn.settings))));
+
+    const demo = { server };
+    await Promise.all([fillClub(demo), buildPreview(built)]);
+    await writeFile(join(built, 'demo.json'), JSON.stringify(await describeForFrame(demo, standIns)));
+    const preview = await servePreview(built, server.url, port);
+
+    const stop = async () => {
+        for (const part of [preview, server, ...standIns]) await part.stop();
+        await rm(folder, { recursive: true });
+    };
+    return { ...demo, url: preview.url, stop };
+};
