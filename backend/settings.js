@@ -22,6 +22,23 @@ const variables = z.object({
     TRUST_PROXY: z.union([count(0, 10), z.stringbool().transform(Number), z.string()]).default(0),
     REQUESTS_PER_MINUTE: count(1, 1_000_000_000).default(1200),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+    SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.org').optional(),
+    MAIL_FROM: z.string().optional(),
+    PUSH_GATEWAY: z.string().optional(),
+    CARD_GATEWAY: z.string().optional(),
+    RIVER_API_URL: webAddress.optional(),
+    WEATHER_API_URL: webAddress.optional(),
+    WEATHER_API_KEY: z.string().optional(),
+    LOGBOOK_URL: webAddress.optional(),
+    LOGBOOK_CLIENT_ID: z.string().optional(),
+    LOGBOOK_CLIENT_SECRET: z.string().optional(),
+    LOGBOOK_TOKEN_KEY: z.string().min(32, 'must be at least 32 random characters').optional(),
+    APPLE_URL: webAddress.default('https://appleid.apple.com'),
+    APPLE_BUNDLE_ID: z.string().optional(),
+    APPLE_SERVICES_ID: z.string().optional(),
+    APPLE_TEAM_ID: z.string().optional(),
+    APPLE_KEY_ID: z.string().optional(),
+    APPLE_PRIVATE_KEY: z.string().optional(),
 });
 
 /** Checks the environment and gives its settings in camelCase. A blank variable counts as unset. */

@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import Toast from './components/Toast';
 import AppNavigation from './navigation/AppNavigation';
-import { AccountProvider } from './src/context/AccountContext';
+import { AccountProvider } from './src/context/AccountProvider';
 import { watchConnection } from './src/services/connection';
 import { loadCredentials } from './src/services/credentials';
 import { loadPreferences } from './src/services/preferences';

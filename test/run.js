@@ -45,6 +45,8 @@ const flags = [
     '--test-timeout=240000',
     `--test-concurrency=${availableParallelism()}`,
 ];
+// Optimising the embedded database's WebAssembly costs each short-lived file more than it saves.
+flags.push('--liftoff-only');
 if (options.name) flags.push(`--test-name-pattern=${options.name}`);
 const env = { ...process.env, TEST_SCRATCH: scratch, TEST_POSTGRES_URL: postgres ? postgres.url : '' };
 const [code] = await once(

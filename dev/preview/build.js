@@ -27,7 +27,12 @@ export const previewConfig = (outDir) => ({
     root: inPage(),
     base: '/preview/',
     plugins: [jsxInJs],
-    define: { global: 'globalThis', __DEV__: 'false', 'process.env.STAKEBOAT_SERVER_URL': 'location.origin' },
+    define: {
+        global: 'globalThis',
+        __DEV__: 'false',
+        'process.env.STAKEBOAT_SERVER_URL': 'location.origin',
+        'process.env.STAKEBOAT_MAPBOX_TOKEN': 'null',
+    },
     resolve: {
         alias: [...standIns, { find: /^react-native$/, replacement: 'react-native-web' }],
         extensions: ['.web.js', '.mjs', '.js', '.json'],

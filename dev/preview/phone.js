@@ -45,6 +45,11 @@ export const openPhone = async (browser, previewUrl, { person, width = 390, heig
         choose: (name) => control(name, 'radio').click(),
         openTab: (name) => control(name, 'tab').click(),
         type: (label, text) => control(label, 'textbox').fill(text),
+        pick: async (label, dayOrClock) => {
+            await control(new RegExp(`^${label}: `)).click();
+            await page.getByLabel('Picked').fill(dayOrClock);
+            await control('Confirm').click();
+        },
         setSignal: (isOn) => page.evaluate((signal) => window.device.set('signal', signal), isOn ? 'on' : 'off'),
         restart: () => page.reload(),
         close: () => context.close(),

@@ -66,10 +66,11 @@ export const membersBehind = (askers) => sql`
     ) AS member_id
     FROM ${given(askers, { userId: 'uuid', sessionId: 'uuid' })} OFFSET 0`;
 
-export const listMembers = (db, clubId, { statuses, cursor, limit }) =>
+export const listMembers = (db, clubId, { statuses, search, cursor, limit }) =>
     readPage(
         db,
         sql`SELECT * FROM members WHERE club_id = ${clubId} AND status = ANY(${statuses})
+            ${when(search, sql`AND strpos(lower(name), lower(${search})) > 0`)}
             ${when(cursor, sql`AND (lower(name), id) > (lower(${cursor?.[0]}), ${cursor?.[1]})`)}
             ORDER BY lower(name), id`,
         { limit },

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { clubChanges, joining, memberChanges } from '../../../rules/clubs.js';
-import { anyText, id } from '../../../rules/fields.js';
+import { anyText, id, oneOf, optionalText } from '../../../rules/fields.js';
 import { may } from '../../../rules/permissions.js';
 import { pagedQuery } from '../../database/paging.js';
 import { changeClub } from './changeClub.js';
@@ -18,9 +18,13 @@ export default [
         method: 'get',
         path: '/clubs/:clubId/members',
         access: 'member',
-        query: pagedQuery({}, z.tuple([anyText(80), id])),
+        query: pagedQuery(
+            { search: optionalText(80), status: oneOf(['active', 'pending']).optional() },
+            z.tuple([anyText(80), id]),
+        ),
         handle: async ({ db, club, member, query }) => {
-            const statuses = may(member, 'members.manage') ? ['active', 'pending'] : ['active'];
+            const visible = may(member, 'members.manage') ? ['active', 'pending'] : ['active'];
+            const statuses = visible.filter((status) => status === (query.status ?? status));
             const { items, next } = await listMembers(db, club.id, { ...query, statuses });
             return { items: items.map(memberViewFor(member, club)), next };
         },

@@ -14,7 +14,9 @@
             <p>The real app against the real server, with a demo club that is made afresh each run.</p>
             <fieldset id="people">
                 <legend>Whose phone</legend>
-                <label><input type="radio" name="person" value="nobody" /><b>Start at Sign-in</b><small id="login"></small></label>
+                <label
+                    ><input type="radio" name="person" value="nobody" /><b>Start at Sign-in</b><small id="login"></small
+                ></label>
             </fieldset>
             <fieldset>
                 <legend>Signal</legend>

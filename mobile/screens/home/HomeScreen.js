@@ -8,6 +8,8 @@ import SessionRow from '../../components/SessionRow';
 import { useMembership } from '../../src/context/MembershipContext';
 import { useSquads, useUpcomingSessions } from '../../src/hooks/sessions';
 import { useNow } from '../../src/hooks/useNow';
+import ConditionsTiles from '../conditions/ConditionsTiles';
+import LatestNews from '../news/LatestNews';
 import CancelledBanner from './CancelledBanner';
 import MoneyStrip from './MoneyStrip';
 import NextSession from './NextSession';
@@ -40,6 +42,7 @@ const HomeScreen = ({ navigation }) => {
                     )
                 }
             </Loaded>
+            <ConditionsTiles />
             <MoneyStrip />
             {following.length > 0 && (
                 <Heading
@@ -54,6 +57,7 @@ const HomeScreen = ({ navigation }) => {
             {following.map((session) => (
                 <SessionRow key={session.id} session={session} withDay />
             ))}
+            <LatestNews />
         </Screen>
     );
 };

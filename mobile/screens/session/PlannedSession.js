@@ -6,6 +6,7 @@ import LineUp from './LineUp';
 import MyAbsence from './MyAbsence';
 import NoCrews from './NoCrews';
 import SessionFacts from './SessionFacts';
+import SessionLinks from './SessionLinks';
 
 const PlannedSession = ({ session, isOver }) => {
     const { memberId } = useClubScope();
@@ -20,6 +21,7 @@ const PlannedSession = ({ session, isOver }) => {
             <Attendees session={session} />
             {session.crews?.map((crew) => crew !== myCrew && <LineUp key={crew.id} crew={crew} />)}
             {session.type === 'water' && session.crews?.length === 0 && !isOver && <NoCrews session={session} />}
+            {!isOver && <SessionLinks session={session} />}
             {manages && session.fees && <CoachTools session={session} />}
         </>
     );

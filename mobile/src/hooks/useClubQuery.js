@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useClubScope } from '../context/MembershipContext';
 
 /** The options of a query cached under `[topic, clubId, …]`. `read` is called with the club's id and request options. */
@@ -20,3 +20,10 @@ export const useClubPages = (key, readPage, options) =>
         select: itemsOf,
         ...clubQuery(useClubScope().clubId, key, readPage, options),
     });
+
+/** Query options for a search. The last results stay up meanwhile, and only the whole list is kept offline. */
+export const searching = (search, params) => ({
+    params: { ...params, search: search || undefined },
+    placeholderData: keepPreviousData,
+    meta: { keepOffline: !search },
+});

@@ -1,9 +1,12 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { v4 as newKey } from 'uuid';
 import { openCache, readAgain } from './cache';
+import { followChat } from './chatUpdates';
 import { connection } from './connection';
 import { followUpdates } from './liveUpdates';
 import { answerKind } from './outbox/answerKind';
+import { damageKind } from './outbox/damageKind';
+import { ergKind } from './outbox/ergKind';
 import { openOutbox } from './outbox/openOutbox';
 import { openSocket } from './socket';
 import { storage } from './storage';
@@ -16,12 +19,15 @@ export const openAccount = async ({ accountId, token }) => {
     const { queryClient } = cache;
     const kinds = {
         answer: answerKind(cache),
+        damage: damageKind(cache),
+        erg: ergKind(cache),
     };
     const outbox = await openOutbox({ storage, accountId, kinds, newKey });
 
     const checkAccount = () => queryClient.invalidateQueries({ queryKey: ['me'] }, { cancelRefetch: false });
     const { socket, reconnectNow, close: closeSocket } = openSocket(token, checkAccount);
     followUpdates(socket, queryClient);
+    followChat(socket, queryClient);
     socket.on('connect', outbox.send);
 
     const probe = setInterval(() => connection.getState().serverReplied || checkAccount(), PROBE_MS);

@@ -1,0 +1,31 @@
+import Icon from './Icon';
+import ListRow from './ListRow';
+import Tap from './Tap';
+
+/** A list row that is chosen or not: one of a set, or with the role 'checkbox' one of several. */
+const ChoiceRow = ({ role = 'radio', isChosen, disabled, onPress, ...row }) => (
+    <Tap
+        role={role}
+        label={row.title}
+        accessibilityHint={row.detail}
+        aria-checked={isChosen}
+        disabled={disabled}
+        onPress={onPress}
+    >
+        <ListRow
+            titleTone={disabled ? 'faint' : 'ink'}
+            trailing={
+                !disabled && (
+                    <Icon
+                        name={isChosen ? 'checkmark-circle' : 'ellipse-outline'}
+                        size={24}
+                        tone={isChosen ? 'blue' : 'outline'}
+                    />
+                )
+            }
+            {...row}
+        />
+    </Tap>
+);
+
+export default ChoiceRow;

@@ -1,0 +1,3 @@
+export const CLUB_TAB = {};
+
+export const CLUB_SCREENS = {};

@@ -1,0 +1,3 @@
+export const ERG_TAB = {};
+
+export const ERG_SCREENS = {};

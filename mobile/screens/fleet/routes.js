@@ -1,0 +1,3 @@
+export const FLEET_TAB = {};
+
+export const FLEET_SCREENS = {};

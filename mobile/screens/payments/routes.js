@@ -1,0 +1,3 @@
+export const PAYMENTS_IN_CLUB_TAB = {};
+
+export const PAYMENT_SCREENS = {};
