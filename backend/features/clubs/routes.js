@@ -6,12 +6,14 @@ import { pagedQuery } from '../../database/paging.js';
 import { changeClub } from './changeClub.js';
 import { changeMember } from './changeMember.js';
 import { joinClub } from './joinClub.js';
+import { leaveClub } from './leaveClub.js';
 import { listMembers } from './memberQueries.js';
 import { memberViewFor } from './memberView.js';
 import { findClub } from './queries.js';
 
 export default [
     { method: 'post', path: '/clubs/join', access: 'account', body: joining, status: 201, handle: joinClub },
+    { method: 'post', path: '/clubs/:clubId/leave', access: 'member', status: 204, handle: leaveClub },
     { method: 'get', path: '/clubs/:clubId', access: 'member', handle: ({ db, club }) => findClub(db, club.id) },
     { method: 'patch', path: '/clubs/:clubId', access: 'owner', body: clubChanges, handle: changeClub },
     {

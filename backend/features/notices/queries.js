@@ -2,24 +2,36 @@ import { readNewest } from '../../database/paging.js';
 import { given, sql } from '../../database/sql.js';
 import { announce, rooms } from '../../live/announce.js';
 
-const COLUMNS = sql`id, seq, member_id, kind, title, body, subject, read_at, created_at`;
+const COLUMNS = sql`id, seq, kind, title, body, subject, read_at, created_at`;
+
+const FIELDS = { memberId: 'uuid', kind: 'text', title: 'text', body: 'text', subject: 'jsonb', slot: 'text' };
 
 const flattened = ({ subject, ...notice }) => ({ ...subject, ...notice });
 
 /**
  * Stores notices in the caller's transaction, and delivers them after it commits.
- * Each is `{memberId, kind, title, body, subject, slot?}`.
+ * Each is `{memberId, kind, title, body, subject?, slot?}`.
  */
 export const notify = async (db, notices) => {
     if (notices.length === 0) return;
     const stored = await db.rows(sql`
-        INSERT INTO notices (member_id, kind, title, body, subject, slot)
-        SELECT member_id, kind, title, body, subject, slot
-        FROM ${given(notices, { memberId: 'uuid', kind: 'text', title: 'text', body: 'text', subject: 'jsonb', slot: 'text' })}
-        ON CONFLICT (member_id, slot) WHERE slot IS NOT NULL DO UPDATE SET
-            title = excluded.title, body = excluded.body, seq = excluded.seq, created_at = now(), read_at = NULL
-        RETURNING ${COLUMNS}`);
-    for (const notice of stored) announce(db, rooms.member(notice.memberId), 'notice:new', flattened(notice));
+        WITH wordings AS (
+            SELECT gen_random_uuid() AS id, nextval('notices_seq_seq') AS seq, kind, title, body, subject, slot,
+                array_agg(DISTINCT member_id) AS member_ids
+            FROM ${given(notices, FIELDS)} GROUP BY kind, title, body, subject, slot ORDER BY min(position)
+        ), stored AS (
+            INSERT INTO notices (member_id, id, seq, kind, title, body, subject, slot)
+            SELECT unnest(member_ids), id, seq, kind, title, body, coalesce(subject, '{}'), slot FROM wordings
+            ON CONFLICT (slot, member_id) WHERE slot IS NOT NULL DO UPDATE SET
+                title = excluded.title, body = excluded.body, seq = excluded.seq, created_at = now(), read_at = NULL
+            RETURNING *
+        )
+        SELECT ${COLUMNS}, json_agg(member_id) AS member_ids FROM stored GROUP BY ${COLUMNS} ORDER BY seq`);
+
+    for (const { memberIds, ...notice } of stored) {
+        announce(db, memberIds.map(rooms.member), 'notice:new', flattened(notice));
+    }
+    await db.enqueue('notices', [{ notices: stored }]);
 };
 
 export const listNotices = async (db, memberId, page) => {
@@ -37,7 +49,7 @@ export const countUnread = (db, memberId) =>
 /** A notice that is being rewritten is about to be unread again, so it is skipped rather than waited for. */
 export const markRead = (db, memberId, upToSeq) =>
     db.rows(sql`
-        UPDATE notices SET read_at = now() WHERE id IN (
-            SELECT id FROM notices WHERE member_id = ${memberId} AND read_at IS NULL AND seq <= ${upToSeq}
+        UPDATE notices SET read_at = now() WHERE member_id = ${memberId} AND seq = ANY(ARRAY(
+            SELECT seq FROM notices WHERE member_id = ${memberId} AND read_at IS NULL AND seq <= ${upToSeq}
             FOR NO KEY UPDATE SKIP LOCKED
-        )`);
+        ))`);
