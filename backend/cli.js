@@ -1,8 +1,10 @@
 #!/usr/bin/env node
+import { resolve } from 'node:path';
 import { program } from 'commander';
 import { counted } from '../rules/words.js';
 import { runTask } from './operator/runTask.js';
 import { readSettings } from './settings.js';
+import { createLog } from './support/log.js';
 
 const serve = async () => {
     const settings = readSettings();
@@ -12,6 +14,13 @@ const serve = async () => {
     for (const signal of ['SIGINT', 'SIGTERM']) {
         process.on(signal, () => (stopping ??= server.stop().then(() => process.exit(0))));
     }
+};
+
+const restore = async (file) => {
+    const settings = readSettings();
+    const { restoreBackup } = await import('./backup/restoreBackup.js');
+    await restoreBackup(settings, file, createLog(settings.logLevel));
+    console.log(`Restored ${file}.`);
 };
 
 const report = async (name, { json, ...input }, inWords) => {
@@ -30,6 +39,14 @@ const clubsInWords = (clubs) =>
 
 program.name('stakeboat').description('The Stakeboat server. Its settings are environment variables.');
 program.command('serve').description('migrate the database, then serve').action(serve);
+program
+    .command('backup <file>')
+    .description('write all data to a file')
+    .action((file) => report('backUp', { file: resolve(file) }, () => `Backed up to ${file}.`));
+program
+    .command('restore <file>')
+    .description('load a backup into an empty database, with the server stopped')
+    .action(restore);
 
 const club = program.command('club').description('make and look after clubs');
 const clubCommand = (usage, description) => club.command(usage).description(description).option('--json', 'print JSON');

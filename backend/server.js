@@ -5,6 +5,7 @@ import { openDatabase } from './database/index.js';
 import { startWorkers } from './database/workers.js';
 import { events, jobs, routes } from './features/index.js';
 import { openGateways } from './gateways/index.js';
+import { startHousekeeping } from './housekeeping.js';
 import { createCallers } from './http/callers.js';
 import { attachSockets } from './live/sockets.js';
 import { listenForOperator } from './operator/channel.js';
@@ -22,6 +23,7 @@ const listen = async (services) => {
 
     // Requests under way finish first. Their connections are closed as they fall idle.
     const stop = async () => {
+        httpServer.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
         const sweep = setInterval(() => httpServer.closeIdleConnections(), 50);
         const deadline = setTimeout(() => httpServer.closeAllConnections(), GRACE_MS);
         await closeAll();
@@ -45,7 +47,7 @@ export const startServer = async (givenSettings) => {
 
     try {
         stoppers.push(await startWorkers(jobs, services));
-        if (!settings.databaseUrl) stoppers.push(await listenForOperator(services));
+        if (!settings.databaseUrl) stoppers.push(await listenForOperator(services), startHousekeeping(services));
         const listener = await listen(services);
         stoppers.push(listener.stop);
         settings.publicUrl ??= listener.url;

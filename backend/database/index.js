@@ -26,7 +26,8 @@ export const openDatabase = async (settings, log) => {
     boss.on('error', (err) => log.warn({ err }, 'The job queue met a fault'));
 
     try {
-        await engine.borrow((client) => migrate(client, log));
+        await engine.borrow((client) => migrate(client, log, settings.lastMigration));
+        await boss.start();
     } catch (error) {
         await engine.close();
         throw error;
@@ -38,7 +39,7 @@ export const openDatabase = async (settings, log) => {
         transaction: (work) => engine.borrow((client) => runTransaction({ client, boss, signals }, work)),
         signals,
         boss,
-        pool: engine.pool,
-        close: engine.close,
+        openPool: engine.openPool,
+        close: () => boss.stop({ graceful: false }).then(engine.close),
     };
 };

@@ -1,7 +1,7 @@
 import { statementRunners } from './statements.js';
 
 /**
- * Runs `work(db)` in one transaction on `client`. Besides `rows` and `row`, that `db` has:
+ * Runs `work(db)` in one transaction on `client`. Besides `rows`, `row` and `query`, that `db` has:
  * - `signal(name, payload)`, heard by the database's listeners only after the commit;
  * - `enqueue(queue, items)`, which queues one job an item;
  * - `attempt(step)`, which undoes only that step when it throws.
@@ -38,7 +38,7 @@ export const runTransaction = async ({ client, boss, signals }, work) => {
     try {
         [, result] = await Promise.all([
             query('BEGIN'),
-            work({ ...statementRunners(query), signal, enqueue, attempt }),
+            work({ ...statementRunners(query), query, signal, enqueue, attempt }),
         ]);
         open = false;
         const { command } = await client.query('COMMIT');

@@ -3,15 +3,19 @@ const JOBS_AT_ONCE = 20;
 // Doubling from 5 s, these tries span more than a week.
 const PATIENT_RETRIES = { retryLimit: 18, retryDelay: 5, retryBackoff: true, expireInSeconds: 300 };
 
+export const createQueues = async (boss, definitions) => {
+    for (const { queue, options } of definitions) await boss.createQueue(queue, { ...PATIENT_RETRIES, ...options });
+};
+
 /**
  * Works each `{queue, options?, handle}`. `handle` gets the services, the job's `data` and `isLastTry`,
  * and throws to be tried again. Gives the function that stops the workers.
  */
 export const startWorkers = async (definitions, services) => {
     const { boss, signals } = services.db;
-    await boss.start();
+    await createQueues(boss, definitions);
 
-    for (const { queue, options, handle } of definitions) {
+    for (const { queue, handle } of definitions) {
         const runJob = async ({ id, data, retryCount, retryLimit }) => {
             try {
                 await handle({ ...services, data, isLastTry: retryCount >= retryLimit });
@@ -21,7 +25,6 @@ export const startWorkers = async (definitions, services) => {
                 await boss.fail(queue, id, { message: err.message });
             }
         };
-        await boss.createQueue(queue, { ...PATIENT_RETRIES, ...options });
         const worker = await boss.work(queue, { batchSize: JOBS_AT_ONCE, includeMetadata: true }, async (jobs) => {
             await Promise.all(jobs.map(runJob));
             boss.notifyWorker(worker);

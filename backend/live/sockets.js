@@ -1,9 +1,9 @@
-import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 import { listMemberships } from '../features/clubs/memberQueries.js';
 import { asRefusal } from '../http/asRefusal.js';
 import { parsed } from '../support/refusal.js';
 import { rooms, roomsOfMember } from './announce.js';
+import { fanOut } from './fanOut.js';
 import { createSessionBursts } from './sessionBursts.js';
 
 const MAX_PACKET_BYTES = 100_000;
@@ -15,9 +15,7 @@ const MAX_PACKET_BYTES = 100_000;
 export const attachSockets = (httpServer, events, services, callers) => {
     const { db, log } = services;
     const io = new Server(httpServer, { serveClient: false, maxHttpBufferSize: MAX_PACKET_BYTES });
-    if (db.pool) {
-        io.adapter(createAdapter(db.pool, { errorHandler: (err) => log.warn({ err }, 'Socket fan-out failed') }));
-    }
+    const stopFanOut = db.openPool && fanOut(io, services);
 
     const enterRooms = async (socket) => {
         const account = await callers.identify(socket.handshake.auth.token);
@@ -62,5 +60,6 @@ export const attachSockets = (httpServer, events, services, callers) => {
     return async () => {
         bursts.flush();
         await io.close();
+        await stopFanOut?.();
     };
 };

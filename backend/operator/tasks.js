@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { clubName, plan } from '../../rules/clubs.js';
 import { DEFAULT_TIME_ZONE } from '../../rules/clubTime.js';
 import { timeZone } from '../../rules/fields.js';
+import { writeBackup } from '../backup/writeBackup.js';
 import { insertClub, issueOwnerCode, listClubs, lockClub, saveClub } from '../features/clubs/queries.js';
 import { found, parsed } from '../support/refusal.js';
 
@@ -12,6 +13,7 @@ const task = (fields, work) => (db, input) =>
     db.transaction(async (transaction) => work(transaction, parsed(z.object(fields), input)));
 
 export const tasks = {
+    backUp: (db, { file }) => writeBackup(db, file),
     createClub: task(
         { name: clubName, timeZone: timeZone.default(DEFAULT_TIME_ZONE), plan: plan.default('free') },
         async (db, fields) => {

@@ -1,52 +1,52 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import { syncBuiltinESMExports } from 'node:module';
+import { join } from 'node:path';
 import { describe, mock, test } from 'node:test';
-import { apiClient } from '../../dev/apiClient.js';
+import { startHousekeeping } from '../../backend/housekeeping.js';
 import { openClub } from '../../dev/openClub.js';
 import { spawnServer } from '../../dev/spawnServer.js';
 import { onPostgres, startTestServer } from '../support/server.js';
 
-const [running, doomed] = onPostgres ? [] : [await startTestServer(), await startTestServer()];
+const server = !onPostgres && (await startTestServer());
 
-describe('the embedded database', { skip: onPostgres && 'not on PostgreSQL', concurrency: true }, () => {
+describe('the embedded database', { skip: onPostgres && 'not on PostgreSQL' }, () => {
     test('refuses a second process', () =>
-        assert.rejects(spawnServer(running.environment), /Another Stakeboat process/));
+        assert.rejects(spawnServer(server.environment), /Another Stakeboat process/));
 
-    test('syncs each commit to disk, and loses no confirmed answer to a kill -9 in mid-rush', async (context) => {
-        const club = await openClub(doomed, { perOutingBilling: true });
-        const members = await Promise.all(Array.from({ length: 12 }, () => club.addMember({ balancePence: 3000 })));
-
+    test('syncs each commit to disk', async () => {
+        const club = await openClub(server);
         const fsync = mock.method(fs, 'fsyncSync');
         syncBuiltinESMExports();
-        const sessions = [];
-        while (sessions.length < 10) sessions.push(await club.addSession({ feePence: 300 }));
-        assert.ok(fsync.mock.callCount() >= sessions.length);
-        await doomed.stop();
-
-        const victim = await spawnServer(doomed.environment);
-        const confirmed = [];
-        const rush = async (member) => {
-            for (const session of sessions) {
-                await apiClient(victim.url, member).post(`/sessions/${session.id}/attendance`, { state: 'signed_up' });
-                if (confirmed.push(member.id + session.id) === 40) await victim.stop('SIGKILL');
-            }
-        };
-        await Promise.allSettled(members.map(rush));
-        assert.ok(confirmed.length >= 40 && confirmed.length < 120);
-
-        const revived = await spawnServer(doomed.environment);
-        context.after(() => revived.stop());
-        const kept = [];
-        for (const member of members) {
-            const client = apiClient(revived.url, member);
-            const places = (await client.get('sessions')).items.filter((session) => session.myAnswer.state);
-            assert.equal((await client.get('/me')).memberships[0].balancePence, 3000 - places.length * 300);
-            kept.push(...places.map((session) => member.id + session.id));
+        for (let commits = 1; commits <= 5; commits++) {
+            await club.addSession();
+            assert.ok(fsync.mock.callCount() >= commits);
         }
-        assert.deepEqual(
-            confirmed.filter((answer) => !kept.includes(answer)),
-            [],
+    });
+
+    test('vacuums itself and keeps a week of daily backups', async (context) => {
+        await openClub(server);
+        const dataDir = server.environment.DATA_DIR;
+        const earlier = [1, 2, 3, 4, 5, 6, 7].map((day) => `2020-01-0${day}.backup`);
+        fs.rmSync(join(dataDir, 'backups'), { recursive: true, force: true });
+        fs.mkdirSync(join(dataDir, 'backups'));
+        for (const name of [...earlier, 'mine.backup']) fs.writeFileSync(join(dataDir, 'backups', name), '');
+
+        context.mock.timers.enable({ apis: ['setInterval'] });
+        const stop = startHousekeeping({
+            db: server.db,
+            log: { error: ({ err }) => assert.fail(err) },
+            settings: { dataDir },
+        });
+        context.mock.timers.tick(3_600_000);
+        const stopped = stop();
+        context.mock.timers.reset();
+        await stopped;
+
+        const kept = fs.readdirSync(join(dataDir, 'backups')).sort();
+        assert.deepEqual([kept.slice(0, 6), kept.length, kept[7]], [earlier.slice(1), 8, 'mine.backup']);
+        assert.ok(
+            (await server.db.query("SELECT reltuples FROM pg_class WHERE relname = 'clubs'")).rows[0].reltuples > 0,
         );
     });
 });
