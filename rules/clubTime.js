@@ -10,22 +10,28 @@ export const millis = (instant) => new Date(instant).getTime();
 
 /** Reckons and words times in a club's zone. Each function takes an instant or a YYYY-MM-DD day. */
 export const clubTime = (timeZone) => {
-    const at = (when = Date.now()) => moment.tz(when, timeZone);
+    // Date reads an instant many times faster than moment does, which a long list feels.
+    const at = (when = Date.now()) =>
+        moment.tz(typeof when === 'string' && when.endsWith('Z') ? millis(when) : when, timeZone);
     const worded = (pattern) => (when) => at(when).format(pattern);
-    const dated = (pattern) => (when) => at(when).format(at(when).isSame(at(), 'year') ? pattern : `${pattern} YYYY`);
+    const dated = (pattern) => (when) => {
+        const local = at(when);
+        return local.format(local.year() === at().year() ? pattern : `${pattern} YYYY`);
+    };
+    const day = worded(DAY);
     const clock = worded('HH:mm');
     const shortDay = dated('ddd D MMM');
 
     return {
         timeZone,
         at,
-        day: worded(DAY),
+        day,
         clock,
         shortDay,
         longDay: dated('ddd D MMMM'),
         dayAndClock: (when) => `${shortDay(when)}, ${clock(when)}`,
         span: (start, end) =>
-            at(start).isSame(at(end), 'day')
+            day(start) === day(end)
                 ? `${clock(start)}–${clock(end)}`
                 : `${clock(start)} to ${shortDay(end)}, ${clock(end)}`,
         recently: (when) =>

@@ -1,47 +1,19 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { NO_ANSWER } from '../../../rules/answering';
-import { memoryStorage } from '../../../test/app/memoryStorage';
-import { AccountContext } from '../../src/context/AccountContext';
-import { MembershipProvider } from '../../src/context/MembershipContext';
-import { openOutbox } from '../../src/services/outbox/openOutbox';
+import { AsRower, anOuting, openStuckOutbox } from '../../../test/app/rower';
 import AnswerButtons from './AnswerButtons';
 
-const HOUR = 3_600_000;
-const membership = {
-    id: 'jamie',
-    clubId: 'club',
-    timeZone: 'Europe/London',
-    perOutingBilling: true,
-    balancePence: 400,
-};
 const signedUp = {
     myAnswer: { ...NO_ANSWER, state: 'signed_up', version: 1 },
     myCharge: { status: 'paid', amountPence: 250 },
 };
 
-const show = async (fields) => {
-    const session = {
-        id: 'outing',
-        title: 'Eight',
-        type: 'water',
-        start: Date.now() + HOUR,
-        end: Date.now() + 3 * HOUR,
-        capacity: 8,
-        signedUpCount: 1,
-        feePence: 300,
-        myAnswer: NO_ANSWER,
-        ...fields,
-    };
-    const kinds = { answer: { send: () => new Promise(() => {}) } };
-    const outbox = await openOutbox({ storage: memoryStorage(), kinds, newKey: Math.random });
+const show = async (fields) =>
     render(
-        <AccountContext value={{ outbox }}>
-            <MembershipProvider membership={membership}>
-                <AnswerButtons session={session} />
-            </MembershipProvider>
-        </AccountContext>,
+        <AsRower outbox={await openStuckOutbox()}>
+            <AnswerButtons session={anOuting(fields)} />
+        </AsRower>,
     );
-};
 const button = (name) => screen.findByRole('button', { name });
 
 beforeEach(() => jest.useFakeTimers());
@@ -67,7 +39,7 @@ test('the Withdraw sheet promises what was paid, not today’s fee', async () =>
 });
 
 test('once the session has started, the Withdraw sheet says that the fee stays', async () => {
-    await show({ ...signedUp, start: Date.now() - HOUR });
+    await show({ ...signedUp, start: Date.now() });
     fireEvent.press(await button('Withdraw'));
     expect(screen.getByText('The £2.50 fee stays')).toBeOnTheScreen();
 });

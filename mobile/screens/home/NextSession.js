@@ -53,6 +53,7 @@ const NextSession = ({ session, onAnswering }) => {
     const standing = standingIn(session, pending);
     const pill = standing.isOpen ? { icon: 'people', label: placesInWords(session) } : standing;
     const facts = factsOf(session, pending, perOutingBilling);
+    const endsThatDay = time.day(session.end) === time.day(session.start);
     const open = () => navigation.navigate('Session', { sessionId: session.id });
     const spoken = [`Next session: ${sessionLabel(session, time)}`, pill.label, ...facts.map((fact) => fact.words)];
 
@@ -71,7 +72,7 @@ const NextSession = ({ session, onAnswering }) => {
                         {zoneNote(session.start, time)}
                     </AppText>
                     <AppText size="strong" tone="onColour">
-                        {session.title} · until {time.clock(session.end)}
+                        {session.title} · until {(endsThatDay ? time.clock : time.dayAndClock)(session.end)}
                     </AppText>
                 </Column>
                 {session.type === 'water' && (

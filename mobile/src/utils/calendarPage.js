@@ -1,10 +1,12 @@
-import { DAY } from '../../../rules/clubTime';
+import { DAY, millis } from '../../../rules/clubTime';
+
+const daysAfter = (day, count) => new Date(Date.parse(day) + count * 86_400_000).toISOString().slice(0, 10);
 
 /** The month or the Monday-to-Sunday week that holds `day`: its title, its days, and those days in rows of seven. */
 export const calendarPage = (time, view, day) => {
     const first = time.at(day).startOf(view === 'month' ? 'month' : 'isoWeek');
     const length = view === 'month' ? first.daysInMonth() : 7;
-    const days = Array.from({ length }, (_, index) => first.clone().add(index, 'days').format(DAY));
+    const days = Array.from({ length }, (_, index) => daysAfter(first.format(DAY), index));
     const blanks = first.isoWeekday() - 1;
     const weeks = Array.from({ length: Math.ceil((blanks + length) / 7) }, (_, week) =>
         Array.from({ length: 7 }, (_, weekday) => days[week * 7 + weekday - blanks] ?? null),
@@ -20,8 +22,9 @@ export const calendarPage = (time, view, day) => {
 export const sessionsByDay = (time, sessions) => {
     const byDay = {};
     for (const session of sessions) {
-        for (const day = time.at(session.start).startOf('day'); day.isBefore(session.end); day.add(1, 'day')) {
-            (byDay[day.format(DAY)] ??= []).push(session);
+        const lastDay = time.day(millis(session.end) - 1);
+        for (let day = time.day(session.start); day <= lastDay; day = daysAfter(day, 1)) {
+            (byDay[day] ??= []).push(session);
         }
     }
     return byDay;
