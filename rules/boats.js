@@ -22,3 +22,7 @@ export const newBoat = z.object({
 /** Why a boat cannot be booked, taken out or crewed, or null when it can. */
 export const whyUnavailable = ({ name, status }) =>
     status === 'available' ? null : `${name} is ${status.replace(/_/g, ' ')}.`;
+
+/** Why a boat must not go afloat, or null. An unsafe report counts here even before its photo has arrived. */
+export const whyKeptIn = (boat) =>
+    whyUnavailable(boat) ?? (boat.isReportedUnsafe ? `${boat.name} has been reported unsafe.` : null);

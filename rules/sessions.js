@@ -1,11 +1,16 @@
 import { z } from 'zod';
 import { millis } from './clubTime.js';
-import { id, instant, oneOf, optionalText, pence, text, whole } from './fields.js';
+import { day, id, instant, oneOf, optionalText, pence, text, whole } from './fields.js';
 
 export const SESSION_TYPES = ['water', 'land', 'erg', 'event'];
 export const MAX_SESSION_DAYS = 31;
 
-const sessionFields = z.object({
+export const capacity = whole(1, 100_000);
+
+/** Whether a change is to "this one" or to "this and later". */
+export const scope = oneOf(['one', 'later']).default('one');
+
+export const sessionFields = z.object({
     title: text(120, 'Give the session a title.'),
     type: oneOf(SESSION_TYPES),
     start: instant,
@@ -13,7 +18,7 @@ const sessionFields = z.object({
     place: optionalText(120),
     squad: optionalText(60),
     coachId: id.optional(),
-    capacity: whole(1, 100_000).nullish(),
+    capacity: capacity.nullish(),
     feePence: pence(0).optional(),
 });
 
@@ -24,14 +29,21 @@ export const endFault = ({ start, end }) => {
     return days > MAX_SESSION_DAYS ? `A session lasts at most ${MAX_SESSION_DAYS} days.` : null;
 };
 
-export const newSession = sessionFields.refine((session) => !endFault(session), {
-    path: ['end'],
-    error: (issue) => endFault(issue.input),
-});
+export const endsProperly = [
+    (session) => !endFault(session),
+    { path: ['end'], error: (issue) => endFault(issue.input) },
+];
 
-export const sessionChanges = sessionFields.partial();
+export const newSession = sessionFields.extend({ repeatUntil: day.nullish() }).refine(...endsProperly);
 
-export const cancellation = z.object({ reason: text(500, 'Say why, so that your rowers know.') });
+export const sessionChanges = sessionFields.partial().extend({ scope });
+
+export const changesTime = (changes) => 'start' in changes || 'end' in changes;
+
+/** Those who are signed up hear of a new time or place, and of nothing else. */
+export const isWorthTelling = (changes) => changesTime(changes) || 'place' in changes;
+
+export const cancellation = z.object({ reason: text(500, 'Say why, so that your rowers know.'), scope });
 
 export const hasStarted = (session, now) => now >= millis(session.start);
 
@@ -42,3 +54,5 @@ export const nounFor = (session) => ({ water: 'outing', event: 'event' })[sessio
 
 /** A session with no squad is for the whole club. */
 export const isForSquad = (session, squad) => !squad || !session.squad || session.squad === squad;
+
+export const leaderOf = (session) => (session.type === 'event' ? 'Organiser' : 'Coach');

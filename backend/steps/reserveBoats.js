@@ -1,6 +1,10 @@
+import { overlaps } from '../../rules/bookings.js';
 import { clubTime } from '../../rules/clubTime.js';
 import { freeUses, insertUses, listClashes } from '../features/fleet/diaryQueries.js';
 import { Refusal } from '../support/refusal.js';
+
+const clashAmong = (uses) =>
+    uses.find((use) => uses.some((other) => other !== use && other.boatId === use.boatId && overlaps(use, other)));
 
 /** Enters or moves `uses` in the diaries of `boats`, which are locked, or refuses and names the time that is taken. */
 export const reserveBoats = async (db, club, boats, uses) => {
@@ -8,7 +12,7 @@ export const reserveBoats = async (db, club, boats, uses) => {
         db,
         uses.map((use) => use.id),
     );
-    const [clash] = await listClashes(db, uses);
+    const [clash = clashAmong(uses)] = await listClashes(db, uses);
     if (clash) {
         const { name } = boats.find((boat) => boat.id === clash.boatId);
         const { shortDay, span } = clubTime(club.timeZone);

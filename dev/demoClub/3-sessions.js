@@ -4,6 +4,8 @@ import { inHours } from '../openClub.js';
 const EIGHT = ['isla', 'owen', 'lucy', 'cara', 'amara', 'zoe', 'ben', 'priya'];
 const QUAD = ['meg', 'freya', 'david', 'sian'];
 
+const USUAL = { type: 'water', place: 'Boathouse', squad: 'Senior', feePence: 300 };
+
 const WEEKLY = [
     {
         weekday: 2,
@@ -43,15 +45,22 @@ export default async (demo) => {
     const { people, boats, time, server } = demo;
     const { tom } = people;
 
-    const schedule = async (daysAhead, { clock, hours = 2, coming = [], weekday, ...fields }) => {
-        const start = time.at(`${time.day(time.at().add(daysAhead, 'days'))} ${clock}`).toISOString();
-        const end = inHours(hours, start);
-        // A past session is made in the future, answered, then moved back.
-        const times = daysAhead > 0 ? { start, end } : { start: inHours(1), end: inHours(2) };
-        const usual = { type: 'water', place: 'Boathouse', squad: 'Senior', feePence: 300 };
-        const [session] = (await tom.post('sessions', { ...usual, ...times, ...fields })).items;
-        await Promise.all(coming.map((name) => people[name].answer(session, 'signed_up')));
-        await server.db.rows(sql`UPDATE sessions SET start = ${start}, "end" = ${end} WHERE id = ${session.id}`);
+    const dayOf = (daysAhead) => time.day(time.at().add(daysAhead, 'days'));
+    const plan = async (day, { clock, hours = 2, ...fields }) => {
+        const start = time.at(`${day} ${clock}`).toISOString();
+        return (await tom.post('sessions', { ...USUAL, start, end: inHours(hours, start), ...fields })).items;
+    };
+    // A past session is moved into the future, answered, then moved back.
+    const signUp = async ({ id, start, end }, names) => {
+        const move = (from, to) =>
+            server.db.rows(sql`UPDATE sessions SET start = ${from}, "end" = ${to} WHERE id = ${id}`);
+        if (start < inHours(0)) await move(inHours(1), inHours(2));
+        await Promise.all(names.map((name) => people[name].answer({ id }, 'signed_up')));
+        await move(start, end);
+    };
+    const schedule = async (daysAhead, { coming, ...fields }) => {
+        const [session] = await plan(dayOf(daysAhead), fields);
+        await signUp(session, coming);
         return session;
     };
     const seat = (session, boat, names, cox) =>
@@ -62,10 +71,14 @@ export default async (demo) => {
             coxId: cox?.id,
         });
 
-    for (let daysAhead = -14; daysAhead <= 35; daysAhead++) {
-        const regular = WEEKLY.find(({ weekday }) => weekday === time.at().add(daysAhead, 'days').isoWeekday());
-        const isScripted = daysAhead >= 0 && daysAhead <= 2;
-        if (regular && !isScripted) await schedule(daysAhead, { ...regular, ...(daysAhead > 10 && { coming: [] }) });
+    for (const { weekday, coming, ...fields } of WEEKLY) {
+        const firstDay = dayOf(((weekday - time.at().isoWeekday() + 7) % 7) - 14);
+        for (const session of await plan(firstDay, { ...fields, repeatUntil: dayOf(35) })) {
+            const day = time.day(session.start);
+            // Today and the next two days are left to the sessions below.
+            if (day >= dayOf(0) && day <= dayOf(2)) await tom.delete(`sessions/${session.id}`);
+            else if (day <= dayOf(10)) await signUp(session, coming);
+        }
     }
 
     const sessions = {

@@ -1,6 +1,15 @@
+-- A weekly repeat, in the club's time. Monday is weekday 1.
+CREATE TABLE series (
+    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    weekday int NOT NULL CHECK (weekday BETWEEN 1 AND 7),
+    time time NOT NULL,
+    until_date date NOT NULL
+);
+
 CREATE TABLE sessions (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     club_id uuid NOT NULL REFERENCES clubs,
+    series_id uuid REFERENCES series,
     title text NOT NULL,
     type text NOT NULL CHECK (type IN ('water', 'land', 'erg', 'event')),
     start timestamptz NOT NULL,
@@ -16,6 +25,7 @@ CREATE TABLE sessions (
 );
 CREATE INDEX ON sessions (club_id, start, id);
 CREATE INDEX ON sessions (club_id, squad);
+CREATE INDEX ON sessions (series_id);
 
 CREATE TABLE attendance (
     session_id uuid NOT NULL REFERENCES sessions,

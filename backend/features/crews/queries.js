@@ -34,3 +34,9 @@ export const emptySeats = (db, leavers) =>
         WHERE crew_seats.session_id = given.session_id AND crew_seats.member_id = given.member_id
             AND crews.id = crew_id AND boats.id = crews.boat_id
         RETURNING given.position, seat, boats.id AS boat_id, boats.name AS boat_name, boats.class AS boat_class`);
+
+/** The use of a boat that each crew of these sessions needs. */
+export const listCrewUses = (db, sessionIds) =>
+    db.rows(sql`
+        SELECT crews.id, boat_id, start, "end" FROM crews JOIN sessions ON sessions.id = session_id
+        WHERE session_id = ANY(${sessionIds})`);

@@ -1,14 +1,14 @@
 import { clubTime } from '../../../rules/clubTime.js';
 import { pounds } from '../../../rules/money.js';
 import { announceSessions } from '../../live/announce.js';
-import { found } from '../../support/refusal.js';
 import { listAnswers } from '../attendance/queries.js';
 import { lockMembers } from '../clubs/memberQueries.js';
 import { freeCrewBoats } from '../fleet/diaryQueries.js';
 import { notify } from '../notices/queries.js';
 import { giveBack, listLiveFees } from '../payments/queries.js';
 import { describeSession } from './describeSession.js';
-import { lockSession, markCancelled } from './queries.js';
+import { markCancelled } from './queries.js';
+import { lockScope } from './scope.js';
 
 const aboutTheFee = (charge) => {
     if (!charge) return '';
@@ -49,7 +49,8 @@ const callOff = async (db, sessions, { reason, member }) => {
 
 export const cancelSession = async (call) => {
     const { db, club, member, params, body } = call;
-    const session = found(await lockSession(db, club.id, params.id), 'session');
-    if (session.status !== 'cancelled') await callOff(db, [session], { reason: body.reason, member });
+    const reached = await lockScope(db, club.id, params.id, body.scope);
+    const standing = reached.filter((session) => session.status !== 'cancelled');
+    if (standing.length > 0) await callOff(db, standing, { reason: body.reason, member });
     return describeSession(call);
 };

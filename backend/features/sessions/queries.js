@@ -1,6 +1,9 @@
-import { assignments, sql } from '../../database/sql.js';
+import { given, sql } from '../../database/sql.js';
 
-const EDITABLE = ['title', 'type', 'start', 'end', 'place', 'squad', 'coachId', 'capacity', 'feePence'];
+const EDITABLE = sql`title, type, start, "end", place, squad, coach_id, capacity, fee_pence`;
+const EDITS = sql`
+    given.title, given.type, given.start, given.finish, given.place, given.squad, given.coach_id, given.capacity,
+    given.fee_pence`;
 
 export const SESSION_STATUS = sql`
     CASE WHEN sessions.cancelled_at IS NOT NULL THEN 'cancelled' WHEN sessions.end <= now() THEN 'done'
@@ -21,14 +24,50 @@ export const lockSession = async (db, clubId, id) =>
 export const lockSessionsToCome = (db, clubId) =>
     lockWhere(db, sql`sessions.club_id = ${clubId} AND sessions.start > now() AND sessions.cancelled_at IS NULL`);
 
-export const insertSession = (db, { clubId, title, type, start, end, place, squad, coachId, capacity, feePence }) =>
-    db.row(sql`
-        INSERT INTO sessions (club_id, title, type, start, "end", place, squad, coach_id, capacity, fee_pence)
-        VALUES (${clubId}, ${title}, ${type}, ${start}, ${end}, ${place}, ${squad}, ${coachId}, ${capacity}, ${feePence})
+const withItsSeries = (clubId, id) => sql`
+    sessions.club_id = ${clubId} AND sessions.id = ANY(ARRAY(
+        SELECT id FROM sessions WHERE series_id = (SELECT series_id FROM sessions WHERE id = ${id})
+    ) || ${id}::uuid)`;
+
+export const lockWithSeries = (db, clubId, id) => lockWhere(db, withItsSeries(clubId, id));
+
+export const listWithSeries = (db, clubId, id) =>
+    db.rows(sql`SELECT id, start, ${SESSION_STATUS} AS status FROM sessions WHERE ${withItsSeries(clubId, id)}`);
+
+const asRows = (sessions) =>
+    given(
+        sessions.map(({ end, ...session }) => ({ ...session, finish: end })),
+        {
+            id: 'uuid',
+            seriesId: 'uuid',
+            title: 'text',
+            type: 'text',
+            start: 'timestamptz',
+            finish: 'timestamptz',
+            place: 'text',
+            squad: 'text',
+            coachId: 'uuid',
+            capacity: 'int',
+            feePence: 'int',
+        },
+    );
+
+export const insertSessions = (db, clubId, sessions) =>
+    db.rows(sql`
+        INSERT INTO sessions (club_id, series_id, ${EDITABLE})
+        SELECT ${clubId}, series_id, ${EDITS} FROM ${asRows(sessions)}
         RETURNING id, club_id`);
 
-export const saveSession = (db, session) =>
-    db.rows(sql`UPDATE sessions SET ${assignments(session, EDITABLE)} WHERE id = ${session.id}`);
+export const saveSessions = (db, sessions) =>
+    db.rows(sql`UPDATE sessions SET (${EDITABLE}) = (${EDITS}) FROM ${asRows(sessions)} WHERE sessions.id = given.id`);
+
+export const eraseSessions = (db, ids) => db.rows(sql`DELETE FROM sessions WHERE id = ANY(${ids})`);
+
+/** An unpaid fee is due on its session's day. Needs the locks of the members who owe one. */
+export const redateFees = (db, { timeZone }, ids) =>
+    db.rows(sql`
+        UPDATE charges SET due_date = (SELECT start AT TIME ZONE ${timeZone} FROM sessions WHERE id = session_id)::date
+        WHERE session_id = ANY(${ids}) AND status = 'due'`);
 
 export const markCancelled = (db, ids, { reason, memberId }) =>
     db.rows(sql`

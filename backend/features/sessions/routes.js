@@ -1,11 +1,14 @@
 import { z } from 'zod';
 import { id, instant, optionalText } from '../../../rules/fields.js';
-import { cancellation, newSession, sessionChanges } from '../../../rules/sessions.js';
+import { cancellation, newSession, scope, sessionChanges } from '../../../rules/sessions.js';
 import { pagedQuery, wholeList } from '../../database/paging.js';
 import { cancelSession } from './cancelSession.js';
 import { describeSession } from './describeSession.js';
+import { editSession } from './editSession.js';
 import { listSquads } from './queries.js';
-import { editSession, scheduleSession } from './scheduleSession.js';
+import { scheduleSession } from './scheduleSession.js';
+import { describeReach } from './scope.js';
+import { scrapSession } from './scrapSession.js';
 import { listSessions, listUpcoming } from './viewQueries.js';
 
 const SESSIONS = '/clubs/:clubId/sessions';
@@ -31,6 +34,15 @@ export default [
     },
     { method: 'get', path: `${SESSIONS}/:id`, access: 'member', handle: describeSession },
     { method: 'patch', path: `${SESSIONS}/:id`, access: 'sessions.manage', body: sessionChanges, handle: editSession },
+    {
+        method: 'delete',
+        path: `${SESSIONS}/:id`,
+        access: 'sessions.manage',
+        query: z.object({ scope }),
+        status: 204,
+        handle: scrapSession,
+    },
+    { method: 'get', path: `${SESSIONS}/:id/reach`, access: 'sessions.manage', handle: describeReach },
     {
         method: 'post',
         path: `${SESSIONS}/:id/cancel`,

@@ -1,11 +1,13 @@
 import { useMemo, useState } from 'react';
 import { isForSquad } from '../../../rules/sessions';
+import Button from '../../components/Button';
 import Chips from '../../components/Chips';
 import EmptyState from '../../components/EmptyState';
 import QueryList from '../../components/QueryList';
+import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import Segment from '../../components/Segment';
-import { useClubScope } from '../../src/context/MembershipContext';
+import { useClubScope, useMay } from '../../src/context/MembershipContext';
 import { useSessionsAround, useSquads } from '../../src/hooks/sessions';
 import { calendarPage, sessionsByDay } from '../../src/utils/calendarPage';
 import DayGrid from './DayGrid';
@@ -19,6 +21,7 @@ const VIEWS = [
 const CalendarScreen = ({ navigation, route }) => {
     const { time } = useClubScope();
     const { squads, squad, chooseSquad } = useSquads();
+    const plans = useMay('sessions.manage');
     const [view, setView] = useState('month');
     const today = time.day();
     const chosenDay = route.params?.day ?? today;
@@ -42,7 +45,18 @@ const CalendarScreen = ({ navigation, route }) => {
 
     const header = (
         <>
-            <Segment label="View" options={VIEWS} value={view} onChange={setView} />
+            <Row>
+                <Segment fill label="View" options={VIEWS} value={view} onChange={setView} />
+                {plans && (
+                    <Button
+                        compact
+                        icon="add"
+                        title="New"
+                        label="New session"
+                        onPress={() => navigation.navigate('SessionEditor', { day: chosenDay })}
+                    />
+                )}
+            </Row>
             {squads.length > 0 && (
                 <Chips
                     label="Squad"

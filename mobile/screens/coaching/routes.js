@@ -1,1 +1,3 @@
-export const COACHING_SCREENS = {};
+import SessionEditorScreen from './SessionEditorScreen';
+
+export const COACHING_SCREENS = { SessionEditor: SessionEditorScreen };

@@ -3,9 +3,11 @@ import { nounFor } from '../../../rules/sessions';
 import Button from '../../components/Button';
 import CancelSheet from './CancelSheet';
 import Replies from './Replies';
+import ScrapSheet from './ScrapSheet';
 
 const CoachTools = ({ session }) => {
-    const [isCancelling, setCancelling] = useState(false);
+    const [sheet, setSheet] = useState(null);
+    const close = () => setSheet(null);
     return (
         <>
             <Replies session={session} />
@@ -13,9 +15,18 @@ const CoachTools = ({ session }) => {
                 kind="caution"
                 icon="close-circle-outline"
                 title={`Cancel this ${nounFor(session)}`}
-                onPress={() => setCancelling(true)}
+                onPress={() => setSheet('cancel')}
             />
-            {isCancelling && <CancelSheet session={session} onClose={() => setCancelling(false)} />}
+            {session.attendance.length === 0 && (
+                <Button
+                    kind="plain"
+                    icon="trash-outline"
+                    title={`Delete this ${nounFor(session)}`}
+                    onPress={() => setSheet('scrap')}
+                />
+            )}
+            {sheet === 'cancel' && <CancelSheet session={session} onClose={close} />}
+            {sheet === 'scrap' && <ScrapSheet session={session} onClose={close} />}
         </>
     );
 };

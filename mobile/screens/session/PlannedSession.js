@@ -1,6 +1,7 @@
 import { occupantsOf } from '../../../rules/crews';
 import { useClubScope, useMay } from '../../src/context/MembershipContext';
 import Attendees from './Attendees';
+import CoachButtons from './CoachButtons';
 import CoachTools from './CoachTools';
 import LineUp from './LineUp';
 import MyAbsence from './MyAbsence';
@@ -17,6 +18,7 @@ const PlannedSession = ({ session, isOver }) => {
         <>
             <MyAbsence session={session} />
             <SessionFacts session={session} />
+            <CoachButtons session={session} isOver={isOver} />
             {myCrew && <LineUp crew={myCrew} />}
             <Attendees session={session} />
             {session.crews?.map((crew) => crew !== myCrew && <LineUp key={crew.id} crew={crew} />)}

@@ -1,3 +1,4 @@
+import { leaderOf } from '../../../rules/sessions';
 import FactGrid from '../../components/FactGrid';
 import { useClubScope, useMembership } from '../../src/context/MembershipContext';
 import { costInWords, zoneNote } from '../../src/utils/sessionWords';
@@ -5,7 +6,7 @@ import { costInWords, zoneNote } from '../../src/utils/sessionWords';
 const SessionFacts = ({ session }) => {
     const { time } = useClubScope();
     const { perOutingBilling } = useMembership();
-    const { start, end, place, coachName, type } = session;
+    const { start, end, place, coachName } = session;
     const cost = costInWords(session, perOutingBilling);
     return (
         <FactGrid
@@ -16,7 +17,7 @@ const SessionFacts = ({ session }) => {
                     note: time.span(start, end) + zoneNote(start, time),
                 },
                 { icon: 'location-outline', value: place ?? 'Not set', note: 'Place' },
-                { icon: 'person-outline', value: coachName, note: type === 'event' ? 'Organiser' : 'Coach' },
+                { icon: 'person-outline', value: coachName, note: leaderOf(session) },
                 { icon: 'wallet-outline', value: cost.amount, note: cost.note },
             ]}
         />

@@ -14,6 +14,7 @@ const SessionTitle = ({ session }) => (
             <Pill {...standingIn(session, useAnswerInOutbox(session).pending)} />
             <Pill tone="blue" {...SESSION_LOOKS[session.type]} />
             <Pill label={session.squad ?? 'All squads'} />
+            {Boolean(session.seriesId) && <Pill icon="repeat" label="Weekly" />}
         </Row>
     </Column>
 );

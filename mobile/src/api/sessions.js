@@ -10,3 +10,12 @@ export const readSquads = (clubId, options) => client.getAll(`/clubs/${clubId}/s
 
 export const callOffSession = (clubId, { id, ...details }, options) =>
     client.post(`/clubs/${clubId}/sessions/${id}/cancel`, details, options);
+
+export const readReach = (clubId, id, options) => client.get(`/clubs/${clubId}/sessions/${id}/reach`, options);
+
+export const scheduleSession = (clubId, session, options) => client.post(`/clubs/${clubId}/sessions`, session, options);
+
+export const changeSession = (clubId, { id, ...changes }) => client.patch(`/clubs/${clubId}/sessions/${id}`, changes);
+
+export const scrapSession = (clubId, { id, scope }) =>
+    client.delete(`/clubs/${clubId}/sessions/${id}`, { params: { scope } });

@@ -1,7 +1,16 @@
 import { useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { readUnanswered } from '../api/attendance';
-import { callOffSession, readSession, readSessions, readSquads, readUpcoming } from '../api/sessions';
+import {
+    callOffSession,
+    changeSession,
+    readSession,
+    readSessions,
+    readSquads,
+    readUpcoming,
+    scheduleSession,
+    scrapSession,
+} from '../api/sessions';
 import { useClubScope } from '../context/MembershipContext';
 import { listedSession } from '../services/scheduleCache';
 import { clubQuery, useClubQuery } from './useClubQuery';
@@ -50,6 +59,12 @@ export const useSquads = () => {
     const [remembered, chooseSquad] = usePreference(`squad/${useClubScope().memberId}`);
     return { squads, squad: squads.includes(remembered) ? remembered : null, chooseSquad };
 };
+
+export const useScheduleSession = () => useSave(scheduleSession, ['sessions', 'squads']);
+
+export const useChangeSession = () => useSave(changeSession, ['session', 'sessions', 'squads', 'diary']);
+
+export const useScrapSession = () => useSave(scrapSession, ['sessions', 'squads', 'diary']);
 
 export const useCancelSession = () => useSave(callOffSession, ['session', 'sessions', 'me']);
 

@@ -1,7 +1,7 @@
 import { readAgain } from './cache';
 
 // Lists of sessions are cached under ['sessions', clubId, …] and details under ['session', clubId, id].
-const TOUCHED_BY_ANY_SESSION = ['sessions', 'squads', 'me', 'payments'];
+const TOUCHED_BY_ANY_SESSION = ['sessions', 'squads', 'me', 'payments', 'diary'];
 
 const whatShows = (sessionIds) => ({
     predicate: ({ queryKey: [topic, , id] }) =>

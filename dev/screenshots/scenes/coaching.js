@@ -1,0 +1,49 @@
+import { inHours } from '../../openClub.js';
+import { openSession } from '../moves.js';
+
+const planning = (then) => ({
+    as: 'tom',
+    go: async (phone) => {
+        await phone.openTab('Calendar');
+        await phone.tap('New session');
+        await then(phone);
+    },
+});
+
+const onWeeklyOuting = (daysAhead, then) => ({
+    as: 'tom',
+    go: async (phone, demo) => {
+        const { items } = await demo.people.tom.get(`sessions?from=${inHours(24 * daysAhead)}`);
+        const session = items.find(({ title }) => title === 'Saturday outing');
+        await openSession(phone, demo, session);
+        await then(phone);
+    },
+});
+
+export default {
+    'new-session': planning(async (phone) => {
+        await phone.type('Title', 'Midweek ergs');
+        await phone.choose('Erg');
+        await phone.type('Capacity', '10');
+        await phone.type('Place', 'Erg room');
+        await phone.tap('Repeat weekly', 'switch');
+    }),
+    mistakes: planning(async (phone) => {
+        await phone.type('Fee', 'three');
+        await phone.tap('Create session');
+    }),
+    squad: planning((phone) => phone.tap(/^Squad:/)),
+    coach: planning((phone) => phone.tap(/^Coach:/).then(() => phone.see('Amara Obi'))),
+    session: onWeeklyOuting(3, (phone) => phone.see('Edit')),
+    'edit-later': onWeeklyOuting(3, async (phone) => {
+        await phone.tap('Edit');
+        await phone.pick('Start', '08:30');
+        await phone.type('Capacity', '3');
+        await phone.tap('Save changes');
+        await phone.choose('This and later');
+    }),
+    'cancel-later': onWeeklyOuting(3, (phone) =>
+        phone.tap('Cancel this outing').then(() => phone.choose('This and later')),
+    ),
+    delete: onWeeklyOuting(12, (phone) => phone.tap('Delete this outing')),
+};

@@ -1,0 +1,49 @@
+// The session editor's values: a session's fields as they are typed and picked, in the club's time.
+import { z } from 'zod';
+import { day, typed, typedPounds } from './fields.js';
+import { pounds } from './money.js';
+import { planRepeat } from './repeats.js';
+import { capacity, endsProperly, sessionFields } from './sessions.js';
+
+const readCount = (text) => (/^\d+(,\d{3})*$/.test(text) ? Number(text.replace(/,/g, '')) : null);
+
+const typedFields = sessionFields
+    .extend({
+        capacity: typed(readCount, 'Enter a whole number.').pipe(capacity).nullable(),
+        feePence: typedPounds(0),
+        repeatUntil: day.optional(),
+    })
+    .refine(...endsProperly);
+
+/** Reads the values into the body that makes a session. */
+export const sessionForm = (time) =>
+    z.preprocess(
+        (values) => ({
+            ...values,
+            start: time.at(`${values.day} ${values.start}`).toISOString(),
+            end: time.at(`${values.endDay} ${values.end}`).toISOString(),
+            capacity: values.capacity.trim() || null,
+            feePence: values.feePence.trim() || '0',
+            repeatUntil: values.repeatUntil ?? undefined,
+        }),
+        typedFields.superRefine(({ start, repeatUntil }, context) => {
+            const refusal = repeatUntil && planRepeat(time.day(start), repeatUntil).refusal;
+            if (refusal) context.addIssue({ code: 'custom', path: ['repeatUntil'], message: refusal.message });
+        }),
+    );
+
+export const sessionAsTyped = (time, session) => ({
+    title: session.title ?? '',
+    type: session.type,
+    day: time.day(session.start),
+    start: time.clock(session.start),
+    endDay: time.day(session.end),
+    end: time.clock(session.end),
+    place: session.place ?? '',
+    squad: session.squad ?? '',
+    coachId: session.coachId,
+    coachName: session.coachName,
+    capacity: String(session.capacity ?? ''),
+    feePence: session.feePence ? pounds(session.feePence) : '',
+    repeatUntil: null,
+});
