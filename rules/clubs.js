@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { anyText, day, flag, oneOf, optionalText, text, timeZone, typed } from './fields.js';
-import { ROLES } from './permissions.js';
+import { ACTIONS, ROLES } from './permissions.js';
+import { readPosition } from './position.js';
 
 export const FREE_PLAN_MEMBERS = 20;
 
@@ -43,6 +44,29 @@ export const clubChanges = z
         lon: degrees(180),
     })
     .partial();
+
+export const bankForm = clubChanges
+    .pick({ bankName: true, sortCode: true, accountNo: true })
+    .refine((bank) => bank.sortCode || !bank.accountNo, { path: ['sortCode'], error: 'Enter the sort code too.' })
+    .refine((bank) => bank.accountNo || !bank.sortCode, {
+        path: ['accountNo'],
+        error: 'Enter the account number too.',
+    });
+
+export const positionForm = z
+    .object({
+        position: typed(
+            (pasted) => (pasted.trim() ? readPosition(pasted) : { lat: null, lon: null }),
+            'Enter a latitude and then a longitude, such as 51.5375, -0.9003.',
+        ),
+    })
+    .transform(({ position }) => position);
+
+export const permissionChange = z.object({
+    role: oneOf(ROLES).refine((role) => role !== 'owner', 'An owner can always do everything.'),
+    action: oneOf(ACTIONS),
+    allowed: flag,
+});
 
 export const memberChanges = z
     .object({

@@ -1,6 +1,7 @@
 import { may } from '../../rules/permissions.js';
 import { withdrawFrom } from '../features/attendance/queries.js';
-import { countOwners, lockMembers, saveMember } from '../features/clubs/memberQueries.js';
+import { countOwners, lockMembers, saveMember, waitingSlotOf } from '../features/clubs/memberQueries.js';
+import { retractNotices } from '../features/notices/queries.js';
 import { lockSessionsToCome } from '../features/sessions/queries.js';
 import { announceMembership, announceSessions, announceStale, rooms } from '../live/announce.js';
 import { Refusal } from '../support/refusal.js';
@@ -27,6 +28,7 @@ export const removeMember = async (db, member) => {
     );
     await cancelBookingsOf(db, member);
     const removed = await saveMember(db, { ...member, status: 'removed', roles: ['member'] });
+    await retractNotices(db, waitingSlotOf(member));
 
     announceSessions(db, sessions);
     announceMembership(db, removed);

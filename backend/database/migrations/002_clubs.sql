@@ -11,8 +11,10 @@ CREATE TABLE clubs (
     gauge_station_id text,
     lat double precision,
     lon double precision,
-    join_code text NOT NULL UNIQUE,
-    created_at timestamptz NOT NULL DEFAULT now()
+    join_code text NOT NULL,
+    created_at timestamptz NOT NULL DEFAULT now(),
+    -- Changing a UNIQUE column would take the lock that also blocks foreign-key checks, and could deadlock.
+    EXCLUDE (join_code WITH =)
 );
 
 CREATE TABLE owner_codes (
@@ -37,6 +39,7 @@ CREATE TABLE members (
     UNIQUE (user_id, club_id)
 );
 CREATE INDEX ON members (club_id, lower(name), id);
+CREATE INDEX ON members (club_id, status, lower(name), id);
 
 -- Only where a club differs from the defaults in rules/permissions.js.
 CREATE TABLE permissions (

@@ -1,15 +1,19 @@
 import { may } from '../../../rules/permissions.js';
 import { announceMembership, announceStale, rooms } from '../../live/announce.js';
 import { removeMember, requireAnotherOwner } from '../../steps/removeMember.js';
-import { found, notAllowed } from '../../support/refusal.js';
-import { findMember, saveMember } from './memberQueries.js';
+import { notAllowed, notFound } from '../../support/refusal.js';
+import { retractNotices } from '../notices/queries.js';
+import { tellOfBirthDateChange, welcome } from './memberNotices.js';
+import { findMember, saveMember, waitingSlotOf } from './memberQueries.js';
 import { memberViewFor } from './memberView.js';
 import { requireRoomForOneMore } from './planLimit.js';
 import { lockClub } from './queries.js';
 
 export const changeMember = async ({ db, club, member: manager, params, body }) => {
     await lockClub(db, club.id);
-    const before = found(await findMember(db, club.id, params.id), 'member');
+    const before = await findMember(db, club.id, params.id);
+    // What is kept of a deleted account is a record, not someone to let back in.
+    if (!before?.userId) throw notFound('member');
     const after = { ...before, ...body };
     const view = memberViewFor(manager, club);
 
@@ -18,9 +22,12 @@ export const changeMember = async ({ db, club, member: manager, params, body }) 
     }
     if (body.status === 'removed') return view(await removeMember(db, before));
     if (!may(after, 'owner')) await requireAnotherOwner(db, before);
-    if (after.status === 'active' && before.status !== 'active') await requireRoomForOneMore(db, club.id);
+    const isApproval = after.status === 'active' && before.status !== 'active';
+    if (isApproval) await requireRoomForOneMore(db, club.id);
 
     const saved = await saveMember(db, after);
+    if (isApproval) await Promise.all([retractNotices(db, waitingSlotOf(saved)), welcome(db, club, saved)]);
+    if (saved.birthDate !== before.birthDate) await tellOfBirthDateChange(db, club, manager, before, saved);
     announceMembership(db, saved);
     announceStale(db, rooms.club(club.id), ['members', 'club']);
     return view(saved);

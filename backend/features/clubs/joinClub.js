@@ -1,7 +1,9 @@
 import { announceMembership, announceStale, rooms } from '../../live/announce.js';
 import { Refusal } from '../../support/refusal.js';
 import { randomCode } from '../../support/secrets.js';
-import { enrolMember, findMemberByAccount } from './memberQueries.js';
+import { retractNotices } from '../notices/queries.js';
+import { tellManagersOfApplicant } from './memberNotices.js';
+import { enrolMember, findMemberByAccount, waitingSlotOf } from './memberQueries.js';
 import { memberViewFor } from './memberView.js';
 import { requireRoomForOneMore } from './planLimit.js';
 import { lockClubByCode, spendOwnerCode } from './queries.js';
@@ -22,7 +24,7 @@ export const joinClub = async ({ db, account, body: { code, birthDate } }) => {
     let member = await findMemberByAccount(db, club.id, account.id);
     const isActive = member?.status === 'active';
     if (asOwner && !isActive) await requireRoomForOneMore(db, club.id);
-    if (asOwner || !isActive) {
+    if (asOwner || !member || member.status === 'removed') {
         const roles = isActive ? member.roles : ['member'];
         member = await enrolMember(db, {
             clubId: club.id,
@@ -33,6 +35,7 @@ export const joinClub = async ({ db, account, body: { code, birthDate } }) => {
             roles: asOwner ? [...new Set([...roles, 'owner'])] : roles,
             paymentReference: paymentReferenceFor(account.name),
         });
+        await (asOwner ? retractNotices(db, waitingSlotOf(member)) : tellManagersOfApplicant(db, member));
         announceMembership(db, member);
         announceStale(db, rooms.club(club.id), ['members']);
     }

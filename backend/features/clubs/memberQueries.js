@@ -12,6 +12,8 @@ const MEMBERSHIPS = sql`
         ${OVERRIDES} AS overrides
     FROM members JOIN clubs ON clubs.id = members.club_id`;
 
+const COLUMNS = sql`*, (SELECT email FROM users WHERE id = user_id)`;
+
 const withStanding = ({ overrides, ...member }) => ({
     ...member,
     ...standingOf(member, overrides, clubTime(member.timeZone).day()),
@@ -42,7 +44,7 @@ export const listHolders = async (db, clubId, action) => {
 };
 
 export const findMember = (db, clubId, id) =>
-    db.row(sql`SELECT * FROM members WHERE club_id = ${clubId} AND id = ${id}`);
+    db.row(sql`SELECT ${COLUMNS} FROM members WHERE club_id = ${clubId} AND id = ${id}`);
 
 export const findMemberByAccount = (db, clubId, userId) =>
     db.row(sql`SELECT * FROM members WHERE club_id = ${clubId} AND user_id = ${userId}`);
@@ -66,16 +68,26 @@ export const membersBehind = (askers) => sql`
     ) AS member_id
     FROM ${given(askers, { userId: 'uuid', sessionId: 'uuid' })} OFFSET 0`;
 
-export const listMembers = (db, clubId, { statuses, search, cursor, limit }) =>
+export const listMembers = (db, clubId, { status, role, search, cursor, limit }) =>
     readPage(
         db,
-        sql`SELECT * FROM members WHERE club_id = ${clubId} AND status = ANY(${statuses})
+        sql`SELECT ${COLUMNS} FROM members WHERE club_id = ${clubId}
+            ${status ? sql`AND status = ${status}` : sql`AND status <> 'removed'`}
+            ${when(role, sql`AND ${role} = ANY(roles)`)}
             ${when(search, sql`AND strpos(lower(name), lower(${search})) > 0`)}
             ${when(cursor, sql`AND (lower(name), id) > (lower(${cursor?.[0]}), ${cursor?.[1]})`)}
             ORDER BY lower(name), id`,
         { limit },
         (member) => [member.name, member.id],
     );
+
+export const listActiveIds = async (db, clubId) => {
+    const members = await db.rows(sql`SELECT id FROM members WHERE club_id = ${clubId} AND status = 'active'`);
+    return members.map((member) => member.id);
+};
+
+/** The slot of the notices that ask managers to decide on an applicant. */
+export const waitingSlotOf = (member) => `waiting:${member.id}`;
 
 export const countOwners = async (db, clubId) => {
     const { count } = await db.row(sql`
@@ -93,4 +105,5 @@ export const enrolMember = (db, { clubId, userId, name, birthDate, status, roles
 
 export const saveMember = (db, member) =>
     db.row(sql`
-        UPDATE members SET ${assignments(member, ['status', 'roles', 'birthDate'])} WHERE id = ${member.id} RETURNING *`);
+        UPDATE members SET ${assignments(member, ['status', 'roles', 'birthDate'])}
+        WHERE id = ${member.id} RETURNING ${COLUMNS}`);

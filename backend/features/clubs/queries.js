@@ -34,6 +34,8 @@ export const lockClub = (db, id) => db.row(sql`SELECT * FROM clubs WHERE id = ${
 export const saveClub = (db, club) =>
     db.rows(sql`UPDATE clubs SET ${assignments(club, EDITABLE)} WHERE id = ${club.id}`);
 
+export const renewJoinCode = (db, id) => db.rows(sql`UPDATE clubs SET join_code = ${randomCode(8)} WHERE id = ${id}`);
+
 /** The club that a joining code or a live owner code opens. */
 export const lockClubByCode = (db, code) =>
     db.row(sql`

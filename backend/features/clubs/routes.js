@@ -1,39 +1,70 @@
 import { z } from 'zod';
-import { clubChanges, joining, memberChanges } from '../../../rules/clubs.js';
+import { clubChanges, joining, memberChanges, permissionChange } from '../../../rules/clubs.js';
+import { clubTime } from '../../../rules/clubTime.js';
 import { anyText, id, oneOf, optionalText } from '../../../rules/fields.js';
-import { may } from '../../../rules/permissions.js';
+import { ROLES } from '../../../rules/permissions.js';
 import { pagedQuery } from '../../database/paging.js';
-import { changeClub } from './changeClub.js';
+import { limitJoinGuesses } from '../../steps/limitGuesses.js';
+import { changeClub, changePermission, replaceJoinCode } from './changeClub.js';
 import { changeMember } from './changeMember.js';
+import { describeMember, describeMembers } from './describeMembers.js';
 import { joinClub } from './joinClub.js';
 import { leaveClub } from './leaveClub.js';
-import { listMembers } from './memberQueries.js';
-import { memberViewFor } from './memberView.js';
+import { readOverview } from './overviewQueries.js';
+import { listPermissions } from './permissionQueries.js';
 import { findClub } from './queries.js';
 
+const CLUB = '/clubs/:clubId';
+
 export default [
-    { method: 'post', path: '/clubs/join', access: 'account', body: joining, status: 201, handle: joinClub },
-    { method: 'post', path: '/clubs/:clubId/leave', access: 'member', status: 204, handle: leaveClub },
-    { method: 'get', path: '/clubs/:clubId', access: 'member', handle: ({ db, club }) => findClub(db, club.id) },
-    { method: 'patch', path: '/clubs/:clubId', access: 'owner', body: clubChanges, handle: changeClub },
+    {
+        method: 'post',
+        path: '/clubs/join',
+        access: 'account',
+        body: joining,
+        status: 201,
+        prepare: limitJoinGuesses,
+        handle: joinClub,
+    },
+    { method: 'post', path: `${CLUB}/leave`, access: 'member', status: 204, handle: leaveClub },
+    { method: 'get', path: CLUB, access: 'member', handle: ({ db, club }) => findClub(db, club.id) },
+    { method: 'patch', path: CLUB, access: 'owner', body: clubChanges, handle: changeClub },
+    { method: 'post', path: `${CLUB}/join-code`, access: 'owner', handle: replaceJoinCode },
     {
         method: 'get',
-        path: '/clubs/:clubId/members',
-        access: 'member',
-        query: pagedQuery(
-            { search: optionalText(80), status: oneOf(['active', 'pending']).optional() },
-            z.tuple([anyText(80), id]),
-        ),
-        handle: async ({ db, club, member, query }) => {
-            const visible = may(member, 'members.manage') ? ['active', 'pending'] : ['active'];
-            const statuses = visible.filter((status) => status === (query.status ?? status));
-            const { items, next } = await listMembers(db, club.id, { ...query, statuses });
-            return { items: items.map(memberViewFor(member, club)), next };
-        },
+        path: `${CLUB}/overview`,
+        access: 'members.manage',
+        handle: async ({ db, club, gateways }) => ({
+            ...(await readOverview(db, club.id, clubTime(club.timeZone).day())),
+            hasMail: Boolean(gateways.mail),
+            hasWeather: Boolean(gateways.weather),
+        }),
     },
     {
+        method: 'get',
+        path: `${CLUB}/permissions`,
+        access: 'owner',
+        handle: ({ db, club }) => listPermissions(db, club.id),
+    },
+    { method: 'put', path: `${CLUB}/permissions`, access: 'owner', body: permissionChange, handle: changePermission },
+    {
+        method: 'get',
+        path: `${CLUB}/members`,
+        access: 'member',
+        query: pagedQuery(
+            {
+                search: optionalText(80),
+                status: oneOf(['active', 'pending']).optional(),
+                role: oneOf(ROLES).optional(),
+            },
+            z.tuple([anyText(80), id]),
+        ),
+        handle: describeMembers,
+    },
+    { method: 'get', path: `${CLUB}/members/:id`, access: 'member', handle: describeMember },
+    {
         method: 'patch',
-        path: '/clubs/:clubId/members/:id',
+        path: `${CLUB}/members/:id`,
         access: 'members.manage',
         body: memberChanges,
         handle: changeMember,

@@ -1,6 +1,6 @@
 import { readNewest } from '../../database/paging.js';
 import { given, sql } from '../../database/sql.js';
-import { announce, rooms } from '../../live/announce.js';
+import { announce, announceStale, rooms } from '../../live/announce.js';
 
 const COLUMNS = sql`id, seq, kind, title, body, subject, read_at, created_at`;
 
@@ -33,6 +33,19 @@ export const notify = async (db, notices) => {
     }
     await db.enqueue('notices', [{ notices: stored }]);
 };
+
+const refreshInboxes = async (db, statement) => {
+    const changed = await db.rows(sql`${statement} RETURNING member_id`);
+    const theirs = changed.map(({ memberId }) => rooms.member(memberId));
+    announceStale(db, theirs, ['notices']);
+};
+
+/** Corrects a slot's notices where they stand, without delivering them again. */
+export const rewordNotices = (db, { slot, title, body }) =>
+    refreshInboxes(db, sql`UPDATE notices SET title = ${title}, body = ${body} WHERE slot = ${slot}`);
+
+/** Takes back a slot's notices, once there is nothing left for them to open. */
+export const retractNotices = (db, slot) => refreshInboxes(db, sql`DELETE FROM notices WHERE slot = ${slot}`);
 
 export const listNotices = async (db, memberId, page) => {
     const { items, next } = await readNewest(
