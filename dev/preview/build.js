@@ -3,6 +3,7 @@ import { readdirSync } from 'node:fs';
 import { basename } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build, transformWithOxc } from 'vite';
+import { pushRelay } from '../standIns/push/relay.js';
 
 const inPage = (path = '') => fileURLToPath(new URL(`page/${path}`, import.meta.url));
 
@@ -26,7 +27,7 @@ export const previewConfig = (outDir) => ({
     logLevel: 'error',
     root: inPage(),
     base: '/preview/',
-    plugins: [jsxInJs],
+    plugins: [jsxInJs, pushRelay],
     define: {
         global: 'globalThis',
         __DEV__: 'false',
@@ -34,7 +35,11 @@ export const previewConfig = (outDir) => ({
         'process.env.STAKEBOAT_MAPBOX_TOKEN': 'null',
     },
     resolve: {
-        alias: [...standIns, { find: /^react-native$/, replacement: 'react-native-web' }],
+        alias: [
+            ...standIns,
+            { find: './pushGateway', replacement: inPage('../../standIns/push/phoneGateway.js') },
+            { find: /^react-native$/, replacement: 'react-native-web' },
+        ],
         extensions: ['.web.js', '.mjs', '.js', '.json'],
     },
     build: {

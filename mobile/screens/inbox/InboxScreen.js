@@ -1,11 +1,12 @@
 import { useEffect, useState } from 'react';
 import EmptyState from '../../components/EmptyState';
+import IconButton from '../../components/IconButton';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
 import { useMarkNoticesRead, useNotices } from '../../src/hooks/notices';
 import NoticeRow from './NoticeRow';
 
-const InboxScreen = () => {
+const InboxScreen = ({ navigation }) => {
     const notices = useNotices();
     const { mutate: markRead } = useMarkNoticesRead();
 
@@ -18,8 +19,16 @@ const InboxScreen = () => {
         markRead({ upToSeq: unread[0].seq });
     }, [notices.data, markRead]);
 
+    const settings = (
+        <IconButton
+            icon="options-outline"
+            label="Notification settings"
+            onPress={() => navigation.navigate('NoticeSettings')}
+        />
+    );
+
     return (
-        <Screen title="Inbox" actions={null} scrolls={false} refreshedAt={notices.dataUpdatedAt}>
+        <Screen title="Inbox" actions={settings} scrolls={false} refreshedAt={notices.dataUpdatedAt}>
             <QueryList
                 query={notices}
                 renderItem={(notice) => <NoticeRow notice={notice} isNew={newIds.includes(notice.id)} />}

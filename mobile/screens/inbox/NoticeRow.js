@@ -3,37 +3,28 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
 import IconTile from '../../components/IconTile';
-import Pill from '../../components/Pill';
 import Row from '../../components/Row';
 import { useClubScope } from '../../src/context/MembershipContext';
 import { GAP } from '../../src/theme';
-
-const LOOKS = {
-    session_cancelled: { icon: 'close-circle-outline', tone: 'red' },
-    session_changed: { icon: 'time-outline', tone: 'amber' },
-    session_absences: { icon: 'people-outline', tone: 'blue' },
-    seat_assigned: { icon: 'boat-outline', tone: 'green' },
-    seat_vacated: { icon: 'person-remove-outline', tone: 'amber' },
-    late_withdrawal: { icon: 'wallet-outline', tone: 'amber' },
-};
+import { kindOf } from '../../src/utils/noticeKinds';
 
 const NoticeRow = ({ notice, isNew }) => {
     const navigation = useNavigation();
     const { time } = useClubScope();
+    const { icon, tone, open } = kindOf(notice);
     return (
-        <Card onPress={() => navigation.navigate('Session', { sessionId: notice.sessionId })}>
+        <Card edge={isNew && 'blue'} onPress={open && (() => open(navigation, notice))}>
             <Row top gap={GAP}>
-                <IconTile icon="notifications-outline" {...LOOKS[notice.kind]} />
-                <Column fill gap={2}>
+                <IconTile icon={icon} tone={notice.severity === 'unsafe' ? 'red' : tone} />
+                <Column fill gap={3}>
                     <AppText size="strong">{notice.title}</AppText>
                     <AppText size="small" tone="second">
                         {notice.body}
                     </AppText>
-                    <AppText size="tiny" tone="faint">
-                        {time.recently(notice.createdAt)}
+                    <AppText size="tiny" tone={isNew ? 'blue' : 'faint'}>
+                        {(isNew ? 'New · ' : '') + time.recently(notice.createdAt)}
                     </AppText>
                 </Column>
-                {isNew && <Pill label="New" tone="blue" />}
             </Row>
         </Card>
     );

@@ -1,1 +1,33 @@
-export default () => null;
+import { StyleSheet } from 'react-native';
+import Button from '../../components/Button';
+import RowGroup from '../../components/RowGroup';
+import { useClubScope } from '../../src/context/MembershipContext';
+import { addToCalendar } from '../../src/services/calendar';
+import { sessionLink, shareSession } from '../../src/services/share';
+import { showToast } from '../../src/services/toast';
+
+const SessionLinks = ({ session }) => {
+    const { time } = useClubScope();
+    const share = () => shareSession(session, time);
+
+    const add = async () => {
+        const outcome = await addToCalendar(session, sessionLink(session)).catch(() => null);
+        if (outcome === 'added') return showToast('Added to your calendar.', time.dayAndClock(session.start));
+        if (outcome === 'updated') return showToast('Already in your calendar.', 'It is up to date.');
+        showToast('No access to your calendar.', 'Share the session instead.', 'red');
+        return share();
+    };
+
+    return (
+        <RowGroup across>
+            <Button kind="link" icon="calendar-outline" title="Add to calendar" onPress={add} style={styles.link} />
+            <Button kind="link" icon="share-outline" title="Share" onPress={share} style={styles.link} />
+        </RowGroup>
+    );
+};
+
+const styles = StyleSheet.create({
+    link: { flexGrow: 1, flexShrink: 1, minHeight: 50 },
+});
+
+export default SessionLinks;
