@@ -22,10 +22,12 @@ export const readPence = (typed) => {
     return Number(match[1].replace(/\D/g, '')) * 100 + Number((match[2] ?? '').padEnd(2, '0'));
 };
 
+export const isUnpaid = (charge) => charge?.status === 'due' || charge?.status === 'overdue';
+
 /** What giving a fee back does, from the charge alone. Null when the charge stays as it is. */
 export const givingBack = (charge) => {
     if (charge?.status === 'paid') return { status: 'refunded', creditPence: charge.amountPence };
-    if (charge?.status === 'due' || charge?.status === 'overdue') return { status: 'void', creditPence: 0 };
+    if (isUnpaid(charge)) return { status: 'void', creditPence: 0 };
     return null;
 };
 

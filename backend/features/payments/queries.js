@@ -2,20 +2,29 @@
 import { randomUUID } from 'node:crypto';
 import { givingBack, isLiveCharge } from '../../../rules/money.js';
 import { readNewest } from '../../database/paging.js';
-import { given, sql } from '../../database/sql.js';
+import { given, sql, when } from '../../database/sql.js';
 import { postEntries } from './ledgerQueries.js';
+
+export const todayAt = (club) => sql`(SELECT (now() AT TIME ZONE ${club.timeZone})::date)`;
 
 const chargesOf = (club) => sql`
     SELECT id, seq, club_id, member_id, session_id, kind, description, amount_pence, due_date, method,
         created_at, updated_at,
-        CASE WHEN status = 'due' AND due_date < (now() AT TIME ZONE ${club.timeZone})::date THEN 'overdue'
-        ELSE status END AS status
+        CASE WHEN status = 'due' AND due_date < ${todayAt(club)} THEN 'overdue' ELSE status END AS status
     FROM charges WHERE club_id = ${club.id}`;
 
-export const findCharge = (db, club, id) => db.row(sql`${chargesOf(club)} AND id = ${id}`);
+/** Those of the charges that are the club's, the longest due first. */
+export const findCharges = (db, club, ids) =>
+    db.rows(sql`${chargesOf(club)} AND id = ANY(${ids}) ORDER BY due_date, seq`);
 
-export const listCharges = (db, club, memberId, page) =>
-    readNewest(db, sql`${chargesOf(club)} AND member_id = ${memberId}`, page);
+/** A top-up begun by card is left out until it is paid, since its checkout may have been abandoned. */
+export const listCharges = (db, club, memberId, { only, ...page }) =>
+    readNewest(
+        db,
+        sql`${chargesOf(club)} AND member_id = ${memberId} AND (method IS NULL OR status IN ('paid', 'refunded'))
+            ${when(only, sql`AND (status = 'due') = ${only === 'unpaid'}`)}`,
+        page,
+    );
 
 /** The ledger entry that pays a charge from its member's balance. */
 export const debitFor = ({ id, memberId, amountPence, description }) => ({
@@ -54,6 +63,8 @@ export const saveChargeStates = (db, charges) =>
     db.rows(sql`
         UPDATE charges SET status = given.status, method = given.method, updated_at = now()
         FROM ${given(charges, { id: 'uuid', status: 'text', method: 'text' })} WHERE charges.id = given.id`);
+
+export const upholdFee = (db, id) => db.rows(sql`UPDATE charges SET is_upheld = true WHERE id = ${id}`);
 
 /** Gives charges back by the one rule in rules/money.js, and returns those that changed. */
 export const giveBack = async (db, charges) => {
