@@ -1,30 +1,40 @@
 import CopyValue from '../../components/CopyValue';
 import Divider from '../../components/Divider';
-import InlineNotice from '../../components/InlineNotice';
+import ListRow from '../../components/ListRow';
+import Loaded from '../../components/Loaded';
 import Row from '../../components/Row';
 import RowGroup from '../../components/RowGroup';
 import { useMembership } from '../../src/context/MembershipContext';
+import { useClub } from '../../src/hooks/club';
 
-const BankDetails = ({ club: { name, bankName, sortCode, accountNo } }) => {
-    const { paymentReference } = useMembership();
-    if (!sortCode || !accountNo) {
-        return (
-            <InlineNotice
-                title="No bank details yet"
-                text={`Ask your treasurer how to pay, and quote ${paymentReference}.`}
-            />
-        );
-    }
+const BankDetails = () => {
+    const reference = <CopyValue label="Reference" value={useMembership().paymentReference} />;
     return (
-        <RowGroup>
-            <CopyValue label="Account name" value={bankName ?? name} />
-            <Row gap={0}>
-                <CopyValue fill label="Sort code" value={sortCode} />
-                <Divider upright />
-                <CopyValue fill label="Account number" value={accountNo} />
-            </Row>
-            <CopyValue label="Reference" value={paymentReference} />
-        </RowGroup>
+        <Loaded query={useClub()} skeleton={[160]}>
+            {({ name, bankName, sortCode, accountNo }) =>
+                sortCode && accountNo ? (
+                    <RowGroup>
+                        <CopyValue label="Account name" value={bankName ?? name} />
+                        <Row gap={0}>
+                            <CopyValue fill label="Sort code" value={sortCode} />
+                            <Divider upright />
+                            <CopyValue fill label="Account number" value={accountNo} />
+                        </Row>
+                        {reference}
+                    </RowGroup>
+                ) : (
+                    <RowGroup>
+                        <ListRow
+                            icon="business-outline"
+                            tone="blue"
+                            title="No bank details yet"
+                            detail="Ask your treasurer where to send it"
+                        />
+                        {reference}
+                    </RowGroup>
+                )
+            }
+        </Loaded>
     );
 };
 

@@ -1,58 +1,53 @@
 import { z } from 'zod';
 import { typedPounds } from '../../../rules/fields';
 import { pounds, readPence } from '../../../rules/money';
-import AppText from '../../components/AppText';
 import Chips from '../../components/Chips';
 import Field from '../../components/Field';
-import Loaded from '../../components/Loaded';
-import Sheet from '../../components/Sheet';
 import SubmitButton from '../../components/SubmitButton';
-import { useClub } from '../../src/hooks/club';
 import { useTopUp } from '../../src/hooks/payments';
+import { usePaying } from '../../src/hooks/usePaying';
 import { bindField, useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { showToast } from '../../src/services/toast';
-import BankDetails from './BankDetails';
+import CheckoutSheet from './CheckoutSheet';
+import WayToPay from './WayToPay';
 
 const USUAL_PENCE = [1000, 2000, 5000];
-const schema = z.object({ amountPence: typedPounds() });
+const BUTTONS = { card: { title: 'Pay by card', icon: 'card-outline' }, bank: { title: "I've sent the transfer" } };
 
 const TopUpSheet = ({ session, shortfallPence = 0, onClose }) => {
-    const club = useClub();
+    const paying = usePaying({ creditCovers: false });
     const topUp = useTopUp();
     const offers = [shortfallPence, ...USUAL_PENCE.filter((pence) => pence > shortfallPence)].filter(Boolean);
     const form = useSchemaForm({
-        schema,
+        schema: z.object({ amountPence: typedPounds(Math.max(1, shortfallPence)) }),
         initialValues: { amountPence: pounds(offers[0]) },
-        onSubmit: async (values) => {
-            await topUp.mutateAsync(values);
+        onSubmit: async ({ amountPence }) => {
+            const { id } = await topUp.mutateAsync({ amountPence, method: paying.method });
+            if (paying.method === 'card') return paying.payByCard([id]);
             showToast('Top-up noted.', 'It counts once the treasurer confirms it.');
-            onClose();
+            return onClose();
         },
     });
     const amount = bindField(form, 'amountPence');
 
     return (
-        <Sheet
+        <CheckoutSheet
             title="Top up"
             subtitle={shortfallPence > 0 && `You need ${pounds(shortfallPence)} more for ${session.title}`}
-            footer={<SubmitButton form={form} title="I've sent the transfer" />}
+            checkout={paying.checkout}
+            footer={<SubmitButton form={form} {...BUTTONS[paying.method]} />}
             onClose={onClose}
         >
             <Chips
                 wrap
                 label="Usual amounts"
-                options={offers.map((value) => ({ value, label: pounds(value) }))}
+                options={offers.map((value) => ({ value, label: pounds(value).replace('.00', '') }))}
                 value={readPence(amount.value)}
                 onChange={(pence) => amount.onChange(pounds(pence))}
             />
-            <Field label="Amount" inputMode="decimal" {...amount} />
-            <Loaded query={club} skeleton={[160]}>
-                {(details) => <BankDetails club={details} />}
-            </Loaded>
-            <AppText size="small" tone="second">
-                Send it from your bank with this reference. Your credit goes up when the treasurer confirms it.
-            </AppText>
-        </Sheet>
+            <Field label="Amount" inputMode="decimal" selectTextOnFocus {...amount} />
+            <WayToPay paying={paying} />
+        </CheckoutSheet>
     );
 };
 

@@ -1,0 +1,20 @@
+import ListRow from '../../components/ListRow';
+import Tap from '../../components/Tap';
+import { useClubScope } from '../../src/context/MembershipContext';
+import { chargeInWords, pillOfCharge } from '../../src/utils/chargeWords';
+import Amount from './Amount';
+
+const ChargeRow = ({ charge, onOpen }) => {
+    const { time } = useClubScope();
+    const row = (
+        <ListRow
+            accessible={!onOpen}
+            title={charge.description}
+            detail={chargeInWords(charge, time)}
+            trailing={<Amount pence={charge.amountPence} pill={pillOfCharge(charge)} />}
+        />
+    );
+    return onOpen ? <Tap onPress={() => onOpen(charge)}>{row}</Tap> : row;
+};
+
+export default ChargeRow;
