@@ -16,8 +16,11 @@ export const BOAT_CLASSES = {
 export const newBoat = z.object({
     name: text(60, 'Give the boat a name.'),
     class: oneOf(Object.keys(BOAT_CLASSES)),
-    bookable: flag.default(true),
+    bookable: flag.optional(),
+    status: oneOf(['available', 'damaged', 'out_of_service', 'retired']).optional(),
 });
+
+export const boatChanges = newBoat.partial();
 
 /** Why a boat cannot be booked, taken out or crewed, or null when it can. */
 export const whyUnavailable = ({ name, status }) =>

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { whyKeptIn, whyUnavailable } from './boats.js';
 import { millis } from './clubTime.js';
 import { id, instant, oneOf } from './fields.js';
+import { checkingEnd, spanFault } from './spans.js';
 
 export const MAX_BOOKING_DAYS = 14;
 
@@ -14,20 +15,11 @@ const WHERE_IT_STANDS = {
     cancelled: 'This booking has been cancelled.',
 };
 
-const endFault = ({ start, end }) => {
-    const days = (millis(end) - millis(start)) / 86_400_000;
-    if (days <= 0) return 'The end must be after the start.';
-    return days > MAX_BOOKING_DAYS ? `A booking lasts at most ${MAX_BOOKING_DAYS} days.` : null;
-};
-
 export const newBooking = z
     .object({ boatId: id, start: instant, end: instant })
-    .refine((booking) => !endFault(booking), { path: ['end'], error: (issue) => endFault(issue.input) });
+    .refine(...checkingEnd((booking) => spanFault(booking, 'booking', MAX_BOOKING_DAYS)));
 
 export const bookingMove = z.object({ status: oneOf(Object.keys(NEXT_STATUSES)) });
-
-/** One use may end at the moment the next begins. */
-export const overlaps = (a, b) => millis(a.start) < millis(b.end) && millis(b.start) < millis(a.end);
 
 export const isOverdue = (booking, now) => booking.status === 'out' && now > millis(booking.end);
 

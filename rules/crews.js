@@ -31,3 +31,12 @@ export const newCrew = z.object({
         .max(8, 'No boat has over 8 seats.'),
     coxId: id.nullish(),
 });
+
+export const crewChanges = newCrew.partial();
+
+const crewList = (item) => z.array(item, 'List the crews.').max(100, 'Change at most 100 crews at once.').default([]);
+
+export const lineUp = z.object({
+    crews: crewList(newCrew.omit({ sessionId: true }).extend({ id: id.optional() })),
+    removedIds: crewList(id),
+});

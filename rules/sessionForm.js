@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { day, typed, typedPounds } from './fields.js';
 import { pounds } from './money.js';
 import { planRepeat } from './repeats.js';
-import { capacity, endsProperly, sessionFields } from './sessions.js';
+import { capacity, endFault, sessionFields } from './sessions.js';
+import { checkingEnd, pickedSpan, spanAsPicked } from './spans.js';
 
 const readCount = (text) => (/^\d+(,\d{3})*$/.test(text) ? Number(text.replace(/,/g, '')) : null);
 
@@ -13,15 +14,14 @@ const typedFields = sessionFields
         feePence: typedPounds(0),
         repeatUntil: day.optional(),
     })
-    .refine(...endsProperly);
+    .refine(...checkingEnd(endFault));
 
 /** Reads the values into the body that makes a session. */
 export const sessionForm = (time) =>
     z.preprocess(
         (values) => ({
             ...values,
-            start: time.at(`${values.day} ${values.start}`).toISOString(),
-            end: time.at(`${values.endDay} ${values.end}`).toISOString(),
+            ...pickedSpan(time, values),
             capacity: values.capacity.trim() || null,
             feePence: values.feePence.trim() || '0',
             repeatUntil: values.repeatUntil ?? undefined,
@@ -35,10 +35,7 @@ export const sessionForm = (time) =>
 export const sessionAsTyped = (time, session) => ({
     title: session.title ?? '',
     type: session.type,
-    day: time.day(session.start),
-    start: time.clock(session.start),
-    endDay: time.day(session.end),
-    end: time.clock(session.end),
+    ...spanAsPicked(time, session),
     place: session.place ?? '',
     squad: session.squad ?? '',
     coachId: session.coachId,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { millis } from './clubTime.js';
 import { day, id, instant, oneOf, optionalText, pence, text, whole } from './fields.js';
+import { checkingEnd, spanFault } from './spans.js';
 
 export const SESSION_TYPES = ['water', 'land', 'erg', 'event'];
 export const MAX_SESSION_DAYS = 31;
@@ -23,18 +24,9 @@ export const sessionFields = z.object({
 });
 
 /** What is wrong with a session's end, given its start, or null. */
-export const endFault = ({ start, end }) => {
-    const days = (millis(end) - millis(start)) / 86_400_000;
-    if (days <= 0) return 'The end must be after the start.';
-    return days > MAX_SESSION_DAYS ? `A session lasts at most ${MAX_SESSION_DAYS} days.` : null;
-};
+export const endFault = (session) => spanFault(session, 'session', MAX_SESSION_DAYS);
 
-export const endsProperly = [
-    (session) => !endFault(session),
-    { path: ['end'], error: (issue) => endFault(issue.input) },
-];
-
-export const newSession = sessionFields.extend({ repeatUntil: day.nullish() }).refine(...endsProperly);
+export const newSession = sessionFields.extend({ repeatUntil: day.nullish() }).refine(...checkingEnd(endFault));
 
 export const sessionChanges = sessionFields.partial().extend({ scope });
 

@@ -1,5 +1,5 @@
-import { overlaps } from '../../rules/bookings.js';
 import { clubTime } from '../../rules/clubTime.js';
+import { overlaps } from '../../rules/spans.js';
 import { freeUses, insertUses, listClashes } from '../features/fleet/diaryQueries.js';
 import { Refusal } from '../support/refusal.js';
 

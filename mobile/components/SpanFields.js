@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { pickedSpan } from '../../rules/spans';
 import { useClubScope } from '../src/context/MembershipContext';
 import { bindField } from '../src/hooks/useSchemaForm';
 import { zoneNote } from '../src/utils/sessionWords';
@@ -10,10 +11,10 @@ import Row from './Row';
 /** A stretch of the club's time, as a form's `day`, `start`, `endDay` and `end`. */
 const SpanFields = ({ form }) => {
     const { time } = useClubScope();
-    const { day, start, endDay, end } = form.values;
-    const starts = time.at(`${day} ${start}`);
-    const minutes = time.at(`${endDay} ${end}`).diff(starts, 'minutes');
-    const zone = zoneNote(starts, time);
+    const { day, endDay } = form.values;
+    const { start, end } = pickedSpan(time, form.values);
+    const minutes = time.at(end).diff(start, 'minutes');
+    const zone = zoneNote(start, time);
 
     const moveDay = (picked) => {
         const days = time.at(endDay).diff(time.at(day), 'days');

@@ -1,10 +1,11 @@
 CREATE TABLE crews (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    seq bigserial,
     session_id uuid NOT NULL REFERENCES sessions ON DELETE CASCADE,
-    boat_id uuid NOT NULL REFERENCES boats,
-    created_at timestamptz NOT NULL DEFAULT clock_timestamp()
+    boat_id uuid NOT NULL REFERENCES boats
 );
 CREATE INDEX ON crews (session_id);
+CREATE INDEX ON crews (boat_id);
 
 -- Seat 0 is the cox.
 CREATE TABLE crew_seats (

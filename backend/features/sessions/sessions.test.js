@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { inHours, openClub } from '../../../dev/openClub.js';
-import { assertRefused, noticesOf } from '../../../test/support/checks.js';
+import { assertRefused, balanceOf, noticesOf } from '../../../test/support/checks.js';
 import { startTestServer } from '../../../test/support/server.js';
 
+// Nothing may depend on the server's own zone, whose clocks change on other days than the club's.
+process.env.TZ = 'Pacific/Auckland';
 const server = await startTestServer();
 
 const titlesOf = (list) => list.items.map((session) => session.title);
@@ -57,4 +59,80 @@ test('a session must end after it starts, and cancelling needs a reason and the 
         403,
         'not_allowed',
     );
+});
+
+const SATURDAYS = { title: 'Outing', type: 'water', start: '2099-03-21T08:00:00Z', end: '2099-03-21T10:00:00Z' };
+
+const planSeries = async (fields, settings) => {
+    const club = await openClub(server, settings);
+    const { items: weeks } = await club.owner.post('sessions', { ...SATURDAYS, repeatUntil: '2099-04-11', ...fields });
+    const column = async (field) => (await club.owner.get('sessions')).items.map((session) => session[field]);
+    return { owner: club.owner, rower: await club.addMember({ balancePence: 900 }), weeks, column };
+};
+
+test('a weekly repeat keeps its local time across both clock changes', async () => {
+    const { owner, weeks } = await planSeries({ repeatUntil: '2099-10-31' });
+    assert.deepEqual(
+        [0, 1, -2, -1].map((week) => weeks.at(week).start.slice(5, 16)),
+        ['03-21T08:00', '03-28T08:00', '10-24T07:00', '10-31T08:00'],
+    );
+    assert.deepEqual(
+        [weeks.length, weeks[2].start, weeks[2].end],
+        [33, '2099-04-04T07:00:00.000Z', '2099-04-04T09:00:00.000Z'],
+    );
+    const { series } = await owner.get(`sessions/${weeks[9].id}`);
+    assert.deepEqual(series, { id: weeks[0].seriesId, weekday: 6, time: '08:00', untilDate: '2099-10-31' });
+});
+
+test('a repeat of more than 52 dates names the last allowed, and creates nothing', async () => {
+    const { owner } = await openClub(server);
+    const reply = await owner.try.post('sessions', { ...SATURDAYS, repeatUntil: '2100-03-20' });
+    assertRefused(reply, 409, 'too_many_repeats');
+    assert.match(reply.body.message, /13 Mar 2100/);
+    assertRefused(await owner.try.post('sessions', { ...SATURDAYS, repeatUntil: '2099-03-20' }), 400, 'invalid');
+    assert.deepEqual((await owner.get('sessions')).items, []);
+});
+
+test('"this and later" applies only what changed, keeps answers and skips cancelled sessions', async () => {
+    const { owner, rower, weeks, column } = await planSeries({ capacity: 8, feePence: 300 });
+    await rower.answer(weeks[3], 'signed_up');
+    await owner.patch(`sessions/${weeks[3].id}`, { title: 'Time trial' });
+    await owner.post(`sessions/${weeks[2].id}/cancel`, { reason: 'Regatta' });
+    const sunday = { start: '2099-03-29T09:00:00+01:00', end: '2099-03-29T11:00:00+01:00' };
+    const { series } = await owner.patch(`sessions/${weeks[1].id}`, {
+        ...sunday,
+        title: 'Outing',
+        capacity: 4,
+        scope: 'later',
+    });
+
+    const starts = (await column('start')).map((start) => start.slice(5, 16));
+    assert.deepEqual(starts, ['03-21T08:00', '03-29T08:00', '04-04T07:00', '04-12T08:00']);
+    assert.deepEqual(await column('title'), ['Outing', 'Outing', 'Outing', 'Time trial']);
+    assert.deepEqual(await column('capacity'), [8, 4, 8, 4]);
+    assert.deepEqual(await column('signedUpCount'), [0, 0, 0, 1]);
+    assert.deepEqual([series.weekday, series.time, series.untilDate], [7, '09:00', '2099-04-12']);
+    assert.equal((await noticesOf(rower, 'session_changed'))[0].sessionId, weeks[3].id);
+    assert.equal((await rower.get('charges')).items[0].dueDate, '2099-04-12');
+});
+
+test('cancelling "this and later" says first whom it reaches, then refunds each fee once', async () => {
+    const { owner, rower, weeks, column } = await planSeries({ feePence: 300 }, { perOutingBilling: true });
+    for (const week of [0, 1, 3]) await rower.answer(weeks[week], 'signed_up');
+    const { sessionCount, names, fees } = await owner.get(`sessions/${weeks[1].id}/reach`);
+    assert.deepEqual([sessionCount, names, fees.paidPence], [3, [rower.name], 600]);
+
+    const cancel = () => owner.post(`sessions/${weeks[1].id}/cancel`, { reason: 'Floods', scope: 'later' });
+    await cancel().then(cancel);
+    assert.deepEqual(await column('status'), ['scheduled', 'cancelled', 'cancelled', 'cancelled']);
+    assert.deepEqual([await balanceOf(rower), (await noticesOf(rower, 'session_cancelled')).length], [600, 2]);
+});
+
+test('only a session that nobody has answered can be deleted', async () => {
+    const { owner, rower, weeks, column } = await planSeries();
+    await rower.answer(weeks[2], 'unavailable');
+    assertRefused(await owner.try.delete(`sessions/${weeks[2].id}`), 409, 'session_answered');
+    assertRefused(await rower.try.delete(`sessions/${weeks[1].id}`), 403, 'not_allowed');
+    await owner.delete(`sessions/${weeks[1].id}?scope=later`);
+    assert.deepEqual(await column('id'), [weeks[0].id, weeks[2].id]);
 });

@@ -16,7 +16,7 @@ const SquadSheet = ({ value, onChoose, onClose }) => {
     return (
         <Sheet
             title="Squad"
-            subtitle="It filters the calendar. Any member can still sign up."
+            subtitle="Any member can still sign up."
             hasTyping={name !== ''}
             footer={name !== '' && <Button title="Use this squad" onPress={() => onChoose(name)} />}
             onClose={onClose}

@@ -57,7 +57,7 @@ const Attendees = ({ session }) => {
                 </Tap>
             )}
             {coming.length > 0 && coming.length <= MOST_NAMED && (
-                <Row wrap spread gap={0} style={styles.names}>
+                <Row wrap spread>
                     {coming.map((person) => (
                         <Row key={person.memberId} style={styles.named}>
                             <Avatar name={person.name} isMe={isMe(person)} />
@@ -84,8 +84,7 @@ const styles = StyleSheet.create({
     crowd: { gap: 10 },
     // Faces that do not fit wrap out of sight, so none is cut in half.
     faces: { height: FACE, overflow: 'hidden' },
-    names: { rowGap: 8 },
-    named: { width: '49%' },
+    named: { width: '48%' },
 });
 
 export default Attendees;
