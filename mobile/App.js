@@ -4,9 +4,12 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import Toast from './components/Toast';
 import AppNavigation from './navigation/AppNavigation';
+import LockGate from './screens/entry/LockGate';
 import { AccountProvider } from './src/context/AccountProvider';
+import { loadAppLock, watchAbsences } from './src/services/appLock';
 import { watchConnection } from './src/services/connection';
 import { loadCredentials } from './src/services/credentials';
+import { watchLinks } from './src/services/openedLink';
 import { loadPreferences } from './src/services/preferences';
 import { PaletteProvider } from './src/theme';
 
@@ -14,8 +17,9 @@ const App = () => {
     const [isReady, setReady] = useState(false);
 
     useEffect(() => {
-        Promise.allSettled([loadCredentials(), loadPreferences()]).then(() => setReady(true));
-        return watchConnection();
+        Promise.allSettled([loadCredentials(), loadAppLock(), loadPreferences()]).then(() => setReady(true));
+        const stoppers = [watchConnection(), watchAbsences(), watchLinks()];
+        return () => stoppers.forEach((stop) => stop());
     }, []);
 
     return (
@@ -24,7 +28,9 @@ const App = () => {
                 <PaletteProvider>
                     {isReady && (
                         <AccountProvider>
-                            <AppNavigation />
+                            <LockGate>
+                                <AppNavigation />
+                            </LockGate>
                         </AccountProvider>
                     )}
                     <Toast />

@@ -1,34 +1,43 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import NoClubScreen from '../screens/entry/NoClubScreen';
-import SignInScreen from '../screens/entry/SignInScreen';
+import { OUTSIDE_A_CLUB, SIGNED_OUT } from '../screens/entry/routes';
 import { useAccount } from '../src/context/AccountContext';
 import { MembershipProvider } from '../src/context/MembershipContext';
-import { useMe } from '../src/hooks/account';
+import { useOpenMembership } from '../src/hooks/memberships';
 import { useColours } from '../src/theme';
 import ClubNavigator from './ClubNavigator';
+import LinkFollower from './LinkFollower';
 import ScreenStack from './ScreenStack';
 
-const SIGNED_OUT = { SignIn: SignInScreen };
-const WITHOUT_A_CLUB = { NoClub: NoClubScreen };
+const Container = ({ children }) => {
+    const { scheme, page } = useColours();
+    const theme = { ...DefaultTheme, dark: scheme === 'dark', colors: { ...DefaultTheme.colors, background: page } };
+    return <NavigationContainer theme={theme}>{children}</NavigationContainer>;
+};
 
+// The key starts each club afresh, so that no screen of one stays open in another.
 const SignedIn = () => {
-    const membership = useMe().data?.memberships.find(({ status }) => status === 'active');
-    if (!membership) return <ScreenStack screens={WITHOUT_A_CLUB} />;
+    const membership = useOpenMembership();
+    const screens = (
+        <Container>
+            {membership ? <ClubNavigator /> : <ScreenStack screens={OUTSIDE_A_CLUB} />}
+            <LinkFollower />
+        </Container>
+    );
+    if (!membership) return screens;
     return (
         <MembershipProvider key={membership.id} membership={membership}>
-            <ClubNavigator />
+            {screens}
         </MembershipProvider>
     );
 };
 
-const AppNavigation = () => {
-    const { scheme, page } = useColours();
-    const theme = { ...DefaultTheme, dark: scheme === 'dark', colors: { ...DefaultTheme.colors, background: page } };
-    return (
-        <NavigationContainer theme={theme}>
-            {useAccount() ? <SignedIn /> : <ScreenStack screens={SIGNED_OUT} />}
-        </NavigationContainer>
+const AppNavigation = () =>
+    useAccount() ? (
+        <SignedIn />
+    ) : (
+        <Container>
+            <ScreenStack screens={SIGNED_OUT} />
+        </Container>
     );
-};
 
 export default AppNavigation;

@@ -3,33 +3,42 @@ import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { credentials } from '../../../rules/accounts';
 import AppText from '../../components/AppText';
+import Button from '../../components/Button';
 import Column from '../../components/Column';
 import Field from '../../components/Field';
-import InlineNotice from '../../components/InlineNotice';
 import LogoMark from '../../components/LogoMark';
 import Row from '../../components/Row';
 import SubmitButton from '../../components/SubmitButton';
-import { signIn, useHasLapsed } from '../../src/hooks/account';
+import { signIn } from '../../src/hooks/account';
+import { useIsTyping } from '../../src/hooks/useIsTyping';
 import { bindField, useSchemaForm } from '../../src/hooks/useSchemaForm';
-import { GUTTER, themedStyles } from '../../src/theme';
+import { GAP, themedStyles } from '../../src/theme';
+import AppleSignIn from './AppleSignIn';
+import EmailField from './EmailField';
+import SignInReason from './SignInReason';
 import StartLine from './StartLine';
 
-const SignInScreen = () => {
+const SignInScreen = ({ navigation }) => {
     const styles = useStyles();
-    const { bottom } = useSafeAreaInsets();
+    const { top, bottom } = useSafeAreaInsets();
+    const isTyping = useIsTyping();
+    const scroller = useRef(null);
     const password = useRef(null);
     const form = useSchemaForm({ schema: credentials, initialValues: { email: '', password: '' }, onSubmit: signIn });
 
+    // The keyboard leaves room for just the two fields and their button, which end the screen meanwhile.
     return (
-        <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+        <KeyboardAvoidingView behavior="padding" style={[styles.screen, isTyping && { paddingTop: top }]}>
             <ScrollView
+                ref={scroller}
                 bounces={false}
                 keyboardShouldPersistTaps="handled"
-                contentContainerStyle={{ paddingBottom: bottom }}
+                onLayout={() => isTyping && scroller.current.scrollToEnd()}
+                contentContainerStyle={!isTyping && { paddingBottom: bottom }}
             >
-                <StartLine />
-                <Column gap={GUTTER} style={styles.form}>
-                    <Row gap={14}>
+                {!isTyping && <StartLine />}
+                <Column gap={GAP} style={styles.form}>
+                    <Row gap={14} style={styles.name}>
                         <LogoMark />
                         <Column fill>
                             <AppText size="display" role="heading">
@@ -38,21 +47,11 @@ const SignInScreen = () => {
                             <AppText tone="second">Your club, ready to row.</AppText>
                         </Column>
                     </Row>
-                    {useHasLapsed() && (
-                        <InlineNotice
-                            isNews
-                            title="You were signed out"
-                            text="Anything that was waiting will be sent once you sign in again."
-                        />
-                    )}
-                    <Field
-                        label="E-mail"
-                        icon="mail-outline"
-                        inputMode="email"
-                        autoComplete="email"
-                        autoCapitalize="none"
-                        autoCorrect={false}
+                    <SignInReason />
+                    <AppleSignIn />
+                    <EmailField
                         enterKeyHint="next"
+                        submitBehavior="submit"
                         onSubmitEditing={() => password.current.focus()}
                         {...bindField(form, 'email')}
                     />
@@ -66,7 +65,23 @@ const SignInScreen = () => {
                         onSubmitEditing={form.submitForm}
                         {...bindField(form, 'password')}
                     />
+                    <Button
+                        kind="link"
+                        title="Forgot password?"
+                        onPress={() => navigation.navigate('LostPassword', { email: form.values.email })}
+                        style={styles.forgot}
+                    />
                     <SubmitButton form={form} title="Sign in" />
+                    {!isTyping && (
+                        <Row wrap gap={2} style={styles.newcomer}>
+                            <AppText tone="second">New here?</AppText>
+                            <Button
+                                kind="link"
+                                title="Create account"
+                                onPress={() => navigation.navigate('CreateAccount', { email: form.values.email })}
+                            />
+                        </Row>
+                    )}
                 </Column>
             </ScrollView>
         </KeyboardAvoidingView>
@@ -75,7 +90,10 @@ const SignInScreen = () => {
 
 const useStyles = themedStyles((colours) => ({
     screen: { flex: 1, backgroundColor: colours.page },
-    form: { padding: 24 },
+    form: { padding: 24, paddingBottom: GAP },
+    name: { marginBottom: 8 },
+    forgot: { alignSelf: 'flex-end', marginVertical: -8 },
+    newcomer: { justifyContent: 'center' },
 }));
 
 export default SignInScreen;

@@ -1,0 +1,3 @@
+export const REVOKE_APPLE = 'revoke-apple';
+
+export default [{ queue: REVOKE_APPLE, handle: ({ gateways, data: grant }) => gateways.apple?.revoke(grant) }];

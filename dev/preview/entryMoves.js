@@ -1,0 +1,15 @@
+// The ways into the app, for journeys and screenshots alike.
+import { APP_SCHEME } from '../../rules/links.js';
+
+export const signIn = async (phone, { email, password }) => {
+    await phone.type('E-mail', email);
+    await phone.type('Password', password);
+    await phone.tap('Sign in');
+};
+
+/** Starts the app as a tapped link would. */
+export const followLink = ({ page }, path) => page.goto(new URL(`?${APP_SCHEME}${path}`, page.url()).href);
+
+/** Is recognised at the prompt that `act` raises. Any other prompt fails. */
+export const passBiometrics = ({ page }, act) =>
+    Promise.all([page.waitForEvent('dialog').then((prompt) => prompt.accept()), act()]);

@@ -1,0 +1,25 @@
+import FormIntro from './FormIntro';
+import Invitation from './Invitation';
+import JoinForm from './JoinForm';
+
+const JoinClubScreen = ({ navigation, route }) => {
+    const code = route.params?.code;
+    // A club that opens at once has already taken this screen's place.
+    const close = () => navigation.canGoBack() && navigation.goBack();
+
+    return (
+        <JoinForm title="Join a club" code={code} onJoined={close}>
+            {code ? (
+                <Invitation code={code} text="Ask to join, and the club will let you in." />
+            ) : (
+                <FormIntro
+                    icon="people-outline"
+                    title="Got a code?"
+                    text="Any member can share their club's joining link with you."
+                />
+            )}
+        </JoinForm>
+    );
+};
+
+export default JoinClubScreen;
