@@ -11,12 +11,12 @@ const LinkFollower = () => {
     const navigation = useNavigation();
     const link = useOpenedLink();
     const switchClub = useSwitchClub();
-    const { isFetching, isPending } = useMe();
+    const { data: me, isFetching } = useMe();
     const isInOpenClub = useClubScope()?.clubId === link?.clubId;
     const isInMyClub = useActiveMemberships().some(({ clubId }) => clubId === link?.clubId);
 
     useEffect(() => {
-        if (!link) return;
+        if (!link || !me) return;
         const open = (screen, params) => {
             forgetLink();
             navigation.dispatch(StackActions.push(screen, params));
@@ -24,11 +24,11 @@ const LinkFollower = () => {
         if (link.code) open('JoinClub', { code: link.code });
         else if (isInOpenClub) open('Session', { sessionId: link.sessionId });
         else if (isInMyClub) switchClub(link.clubId);
-        else if (!isFetching && !isPending) {
+        else if (!isFetching) {
             forgetLink();
             showToast('Members only.', 'That session is in a club that you have not joined.', 'red');
         }
-    }, [link, isInOpenClub, isInMyClub, isFetching, isPending, navigation, switchClub]);
+    }, [link, isInOpenClub, isInMyClub, isFetching, me, navigation, switchClub]);
 
     return null;
 };

@@ -21,7 +21,7 @@ const CreateAccountScreen = ({ route }) => {
 
     return (
         <Screen isForm title="New account" footer={<SubmitButton form={form} title="Create account" />}>
-            <FormIntro title="Welcome aboard" text="One account serves every club that you row with." />
+            <FormIntro title="Welcome aboard" text="One account serves all of your clubs." />
             <Field
                 label="Full name"
                 icon="person-outline"
@@ -34,7 +34,7 @@ const CreateAccountScreen = ({ route }) => {
             />
             <EmailField
                 ref={email}
-                hint="You hear here when an outing is cancelled."
+                hint="For word of a cancelled outing, or a lost password."
                 enterKeyHint="next"
                 onSubmitEditing={() => password.current.focus()}
                 {...bindField(form, 'email')}

@@ -20,7 +20,7 @@ const JoinForm = ({ code = '', onJoined, children, ...topBar }) => {
         initialValues: { code, name: '', birthDate: me?.memberships[0]?.birthDate ?? '' },
         onSubmit: async (details) => {
             const { status } = await join(details);
-            if (status === 'pending') showToast('Request sent.');
+            showToast(status === 'pending' ? 'Request sent.' : "You're in the club.");
             onJoined?.();
         },
     });

@@ -18,11 +18,7 @@ const LostPasswordScreen = ({ navigation, route }) => {
 
     return (
         <Screen isForm title="Password" footer={<SubmitButton form={form} title="Send me a code" />}>
-            <FormIntro
-                icon="key-outline"
-                title="Forgotten it?"
-                text="We'll e-mail you a code for choosing a new one."
-            />
+            <FormIntro icon="key-outline" title="Forgotten it?" text="We'll e-mail you a code to set a new one." />
             <EmailField enterKeyHint="send" onSubmitEditing={form.submitForm} {...bindField(form, 'email')} />
         </Screen>
     );

@@ -9,7 +9,8 @@ import Field from '../../components/Field';
 import LogoMark from '../../components/LogoMark';
 import Row from '../../components/Row';
 import SubmitButton from '../../components/SubmitButton';
-import { signIn } from '../../src/hooks/account';
+import { signIn, useHasLapsed } from '../../src/hooks/account';
+import { useOpenedLink } from '../../src/hooks/memberships';
 import { useIsTyping } from '../../src/hooks/useIsTyping';
 import { bindField, useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { GAP, themedStyles } from '../../src/theme';
@@ -22,6 +23,8 @@ const SignInScreen = ({ navigation }) => {
     const styles = useStyles();
     const { top, bottom } = useSafeAreaInsets();
     const isTyping = useIsTyping();
+    const link = useOpenedLink();
+    const hasReason = useHasLapsed() || link !== null;
     const scroller = useRef(null);
     const password = useRef(null);
     const form = useSchemaForm({ schema: credentials, initialValues: { email: '', password: '' }, onSubmit: signIn });
@@ -36,7 +39,7 @@ const SignInScreen = ({ navigation }) => {
                 onLayout={() => isTyping && scroller.current.scrollToEnd()}
                 contentContainerStyle={!isTyping && { paddingBottom: bottom }}
             >
-                {!isTyping && <StartLine />}
+                {!isTyping && <StartLine isCrowded={hasReason} />}
                 <Column gap={GAP} style={styles.form}>
                     <Row gap={14} style={styles.name}>
                         <LogoMark />
@@ -47,7 +50,7 @@ const SignInScreen = ({ navigation }) => {
                             <AppText tone="second">Your club, ready to row.</AppText>
                         </Column>
                     </Row>
-                    <SignInReason />
+                    {hasReason && <SignInReason link={link} />}
                     <AppleSignIn />
                     <EmailField
                         enterKeyHint="next"

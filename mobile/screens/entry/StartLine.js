@@ -10,12 +10,12 @@ import { themedStyles, tint, useColours } from '../../src/theme';
 
 const SHORT_PHONE = 700;
 
-/** Eights held on their stakeboats. A short phone has room for one. */
-const StartLine = () => {
+/** Eights held on their stakeboats. A short phone, or a screen that `isCrowded`, has room for one. */
+const StartLine = ({ isCrowded }) => {
     const styles = useStyles();
     const { onColour, scheme } = useColours();
     const { top } = useSafeAreaInsets();
-    const lanes = useWindowDimensions().height < SHORT_PHONE ? [1] : [0.35, 1, 0.35];
+    const lanes = useWindowDimensions().height < SHORT_PHONE || isCrowded ? [1] : [0.35, 1, 0.35];
 
     return (
         <View aria-hidden style={[styles.course, { paddingTop: top + 8 }]}>
