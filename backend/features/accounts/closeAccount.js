@@ -4,11 +4,11 @@ import { removeMember } from '../../steps/removeMember.js';
 import { listMemberships } from '../clubs/memberQueries.js';
 import { forgetMembers, lockClubsOf } from './clubQueries.js';
 import { REVOKE_APPLE } from './jobs.js';
-import { eraseAccount, lockAccount } from './queries.js';
+import { eraseAccount, lockAccountToErase } from './queries.js';
 
 export const closeAccount = async ({ db, account: { id } }) => {
     await lockKeysOf(db, [id]);
-    const account = await lockAccount(db, id);
+    const account = await lockAccountToErase(db, id);
     await lockClubsOf(db, id);
 
     for (const member of await listMemberships(db, id)) await removeMember(db, member);

@@ -23,6 +23,9 @@ export const savePassword = (db, id, passwordHash) =>
 /** A club keeps the name that it approved, so that nobody can pass as another member. */
 export const renameAccount = (db, id, name) => db.rows(sql`UPDATE users SET name = ${name} WHERE id = ${id}`);
 
+/** FOR UPDATE also holds back new rows that refer to the account, such as a request to join a club. */
+export const lockAccountToErase = (db, id) => db.row(sql`SELECT apple_grant FROM users WHERE id = ${id} FOR UPDATE`);
+
 export const eraseAccount = (db, id) => db.rows(sql`DELETE FROM users WHERE id = ${id}`);
 
 export const issueToken = async (db, userId) => {
