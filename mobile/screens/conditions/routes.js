@@ -1,1 +1,3 @@
-export const CONDITIONS_SCREENS = {};
+import GaugeScreen from './GaugeScreen';
+
+export const CONDITIONS_SCREENS = { Gauge: GaugeScreen };

@@ -1,0 +1,51 @@
+import { StyleSheet } from 'react-native';
+import { isStale } from '../../../rules/conditions';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import Icon from '../../components/Icon';
+import Pill from '../../components/Pill';
+import Row from '../../components/Row';
+import { useClubScope } from '../../src/context/MembershipContext';
+import { useNow } from '../../src/hooks/useNow';
+import { GAP } from '../../src/theme';
+
+/** One reading and when it was taken. The phone judges its age, so that a cached one goes stale too. */
+const ReadingTile = ({ title, reading, value, unit, details, icon, tone }) => {
+    const { time } = useClubScope();
+    const now = useNow();
+    const isOld = isStale(reading, now);
+    const readAt = time.at(reading.readAt);
+
+    return (
+        <Card accessible style={styles.tile}>
+            <Row spread gap={4}>
+                <AppText size="caps" tone="faint">
+                    {title}
+                </AppText>
+                <AppText size="tiny" tone="faint">
+                    {isOld && time.day(readAt) !== time.day(now) ? readAt.from(now) : `at ${time.clock(readAt)}`}
+                </AppText>
+            </Row>
+            <Row spread wrap={isOld} gap={2}>
+                <AppText size="heading" tone={isOld ? 'second' : 'ink'}>
+                    {value}
+                    {Boolean(unit) && <AppText size="label" tone="second">{` ${unit}`}</AppText>}
+                </AppText>
+                {isOld ? (
+                    <Pill label="Stale" icon="time-outline" tone="amber" />
+                ) : (
+                    icon && <Icon name={icon} size={24} tone={tone} />
+                )}
+            </Row>
+            <AppText size="small" tone="second">
+                {details.filter(Boolean).join('\n')}
+            </AppText>
+        </Card>
+    );
+};
+
+const styles = StyleSheet.create({
+    tile: { flex: 1, gap: 2, paddingVertical: GAP, paddingRight: GAP },
+});
+
+export default ReadingTile;
