@@ -18,7 +18,10 @@ const viewWhere = async (db, condition) => {
         ) outing ON true
         WHERE ${condition}
         ORDER BY lower(boats.name), boats.id`);
-    return boats.map(({ memberName, end, ...boat }) => ({ ...rigged(boat), outOn: end && { memberName, end } }));
+    return boats.map(({ memberName, end, ...boat }) => ({
+        ...rigged(boat),
+        outOn: end && { status: 'out', memberName, end },
+    }));
 };
 
 export const listBoats = (db, clubId) => viewWhere(db, sql`club_id = ${clubId}`);

@@ -11,12 +11,10 @@ import { useClubScope, useMembership } from '../../src/context/MembershipContext
 import { useScheduleSession, useSquads } from '../../src/hooks/sessions';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { showToast } from '../../src/services/toast';
-import { likelyStart } from '../../src/utils/likelyStart';
+import { likelySpan } from '../../src/utils/likelySpan';
 import { openInTab } from '../../src/utils/openInTab';
 import RepeatCard from './RepeatCard';
 import SessionFields from './SessionFields';
-
-const USUAL_MINUTES = 90;
 
 const PlanSession = ({ day }) => {
     const navigation = useNavigation();
@@ -24,11 +22,9 @@ const PlanSession = ({ day }) => {
     const { id: coachId, name: coachName } = useMembership();
     const { squad, chooseSquad } = useSquads();
     const schedule = useScheduleSession();
-    const [initialValues] = useState(() => {
-        const start = likelyStart(time, day);
-        const end = start.clone().add(USUAL_MINUTES, 'minutes');
-        return sessionAsTyped(time, { type: 'water', start, end, squad, coachId, coachName });
-    });
+    const [initialValues] = useState(() =>
+        sessionAsTyped(time, { type: 'water', ...likelySpan(time, day), squad, coachId, coachName }),
+    );
 
     const form = useSchemaForm({
         schema: sessionForm(time),

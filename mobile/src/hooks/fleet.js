@@ -1,0 +1,29 @@
+import { bookBoat, moveBooking, readBoats, readBookings, readDiary, saveBoat } from '../api/fleet';
+import { useClubScope } from '../context/MembershipContext';
+import { useClubQuery } from './useClubQuery';
+import { useSave } from './useSave';
+
+const TOPICS = ['fleet', 'diary'];
+
+export const useBoats = (options) => useClubQuery(['fleet', 'boats'], readBoats, options);
+
+/** A boat comes from the fleet's list, so each one opens with no signal. */
+export const useBoat = (id) => useBoats({ select: (boats) => boats.find((boat) => boat.id === id) });
+
+export const useSaveBoat = () => useSave(saveBoat, TOPICS);
+
+/** The bookings and crews between `from` and `to`, of one `boatId` or of every boat. */
+export const useDiary = (params) => useClubQuery(['diary'], readDiary, { params });
+
+export const useDayOfBoat = (boatId, day) => {
+    const { time } = useClubScope();
+    return useDiary({ boatId, from: time.at(day).toISOString(), to: time.at(day).add(1, 'day').toISOString() });
+};
+
+/** The bookings of a `boatId` or a `memberId` that are out or still to come. */
+export const useCurrentBookings = (whose) =>
+    useClubQuery(['fleet', 'bookings'], readBookings, { params: { ...whose, current: true } });
+
+export const useBookBoat = () => useSave(bookBoat, TOPICS);
+
+export const useMoveBooking = () => useSave(moveBooking, TOPICS);
