@@ -40,6 +40,7 @@ CREATE TABLE members (
 );
 CREATE INDEX ON members (club_id, lower(name), id);
 CREATE INDEX ON members (club_id, status, lower(name), id);
+CREATE INDEX ON members (club_id, lower(name), id) WHERE cardinality(roles) > 1;
 
 -- Only where a club differs from the defaults in rules/permissions.js.
 CREATE TABLE permissions (

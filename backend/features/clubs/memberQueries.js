@@ -73,7 +73,7 @@ export const listMembers = (db, clubId, { status, role, search, cursor, limit })
         db,
         sql`SELECT ${COLUMNS} FROM members WHERE club_id = ${clubId}
             ${status ? sql`AND status = ${status}` : sql`AND status <> 'removed'`}
-            ${when(role, sql`AND ${role} = ANY(roles)`)}
+            ${when(role, role === 'any' ? sql`AND cardinality(roles) > 1` : sql`AND ${role} = ANY(roles)`)}
             ${when(search, sql`AND strpos(lower(name), lower(${search})) > 0`)}
             ${when(cursor, sql`AND (lower(name), id) > (lower(${cursor?.[0]}), ${cursor?.[1]})`)}
             ORDER BY lower(name), id`,

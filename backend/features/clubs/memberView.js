@@ -4,7 +4,7 @@ import { isJuniorOn, may } from '../../../rules/permissions.js';
 /** Gives the function that shows `viewer` as much of a member as they may see. */
 export const memberViewFor = (viewer, club) => {
     const today = clubTime(club.timeZone).day();
-    return ({ id, clubId, userId, name, roles, status, birthDate, joinedAt, balancePence }) => {
+    return ({ id, clubId, userId, name, roles, status, email, birthDate, joinedAt, balancePence }) => {
         const sees = (action) => id === viewer.id || may(viewer, action);
         return {
             id,
@@ -12,7 +12,13 @@ export const memberViewFor = (viewer, club) => {
             name,
             roles,
             status,
-            ...(sees('members.manage') && { userId, birthDate, joinedAt, isJunior: isJuniorOn(birthDate, today) }),
+            ...(sees('members.manage') && {
+                userId,
+                email,
+                birthDate,
+                joinedAt,
+                isJunior: isJuniorOn(birthDate, today),
+            }),
             ...(sees('payments.manage') && { balancePence }),
         };
     };

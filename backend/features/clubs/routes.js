@@ -55,7 +55,7 @@ export default [
             {
                 search: optionalText(80),
                 status: oneOf(['active', 'pending']).optional(),
-                role: oneOf(ROLES).optional(),
+                role: oneOf([...ROLES, 'any']).optional(),
             },
             z.tuple([anyText(80), id]),
         ),

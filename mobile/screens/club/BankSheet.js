@@ -15,7 +15,7 @@ const BankSheet = ({ club: { name, bankName, sortCode, accountNo }, onClose }) =
             <>
                 <Field
                     label="Account name"
-                    hint="Exactly as the bank has it, so that its name check passes."
+                    hint="Exactly as the bank has it."
                     autoCapitalize="words"
                     {...bind('bankName')}
                 />

@@ -1,6 +1,5 @@
 import { pounds } from '../../../rules/money';
 import { counted } from '../../../rules/words';
-import Avatar from '../../components/Avatar';
 import Heading from '../../components/Heading';
 import ListRow from '../../components/ListRow';
 import Loaded from '../../components/Loaded';
@@ -10,12 +9,14 @@ import Screen from '../../components/Screen';
 import { useMembership } from '../../src/context/MembershipContext';
 import { useClub } from '../../src/hooks/club';
 import { useNews } from '../../src/hooks/news';
-import { rolesInWords } from '../../src/utils/roleWords';
 import JoiningCard from './JoiningCard';
+import MemberRow from './MemberRow';
 import OfficerRows from './OfficerRows';
+import Officials from './Officials';
 
 const ClubScreen = ({ navigation }) => {
-    const { id, name, roles, clubName, balancePence, owedPence } = useMembership();
+    const membership = useMembership();
+    const { clubName, balancePence, owedPence } = membership;
     const club = useClub();
     const latestPost = useNews().data?.[0];
 
@@ -46,18 +47,14 @@ const ClubScreen = ({ navigation }) => {
                     detail={club.data && counted(club.data.memberCount, 'person', 'people')}
                     onPress={() => navigation.navigate('Members')}
                 />
-                <ListRow
-                    leading={<Avatar isMe name={name} size={36} />}
-                    title="Your profile"
-                    detail={rolesInWords(roles)}
-                    onPress={() => navigation.navigate('Member', { memberId: id })}
-                />
+                <MemberRow member={membership} title="Your profile" />
             </RowGroup>
             <OfficerRows />
             <Heading title="Invite someone" />
             <Loaded query={club} skeleton={[148]}>
                 {(data) => <JoiningCard club={data} />}
             </Loaded>
+            <Officials />
         </Screen>
     );
 };

@@ -39,7 +39,7 @@ const MemberDetails = ({ member }) => {
                     />
                 )}
                 <ListRow
-                    icon="id-card-outline"
+                    icon="gift-outline"
                     title="Date of birth"
                     detail={`${time.at(birthDate).format(FULL_DATE)} · aged ${ageOn(birthDate, time.day())}`}
                     onPress={manages ? () => setSheet('birthDate') : undefined}

@@ -1,11 +1,10 @@
 import { counted } from '../../../rules/words';
-import ListRow from '../../components/ListRow';
 import MemberList from '../../components/MemberList';
-import Pill from '../../components/Pill';
 import Screen from '../../components/Screen';
 import { useClub } from '../../src/hooks/club';
+import MemberRow from './MemberRow';
 
-const MembersScreen = ({ navigation }) => {
+const MembersScreen = () => {
     const { data: club, dataUpdatedAt } = useClub();
     return (
         <Screen
@@ -14,15 +13,7 @@ const MembersScreen = ({ navigation }) => {
             scrolls={false}
             refreshedAt={dataUpdatedAt}
         >
-            <MemberList
-                renderMember={(member, row) => (
-                    <ListRow
-                        {...row}
-                        trailing={member.isJunior && <Pill tone="blue" icon="shield-checkmark" label="Junior" />}
-                        onPress={() => navigation.navigate('Member', { memberId: member.id })}
-                    />
-                )}
-            />
+            <MemberList renderMember={(member) => <MemberRow member={member} />} />
         </Screen>
     );
 };

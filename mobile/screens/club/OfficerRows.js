@@ -16,7 +16,7 @@ const DESKS = [
     {
         needs: 'members.manage',
         screen: 'ClubAdmin',
-        row: { icon: 'key-outline', title: 'Club admin', detail: 'People and settings', trailing: <WaitingPill /> },
+        row: { icon: 'key-outline', title: 'Club admin', detail: 'People, settings', trailing: <WaitingPill /> },
     },
     {
         needs: 'payments.manage',

@@ -40,7 +40,7 @@ const PermissionsScreen = () => {
 
     return (
         <Screen title="Roles" refreshedAt={permissions.dataUpdatedAt}>
-            <Chips wrap label="Role" options={ROLE_OPTIONS} value={role} onChange={setRole} />
+            <Chips label="Role" options={ROLE_OPTIONS} value={role} onChange={setRole} />
             {role === 'member' ? (
                 <InlineNotice text="Everyone has this role. Whatever you turn on here, the whole club can do." />
             ) : (

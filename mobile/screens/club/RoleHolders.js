@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import Avatar from '../../components/Avatar';
 import Heading from '../../components/Heading';
 import ListRow from '../../components/ListRow';
 import Loaded from '../../components/Loaded';
 import RowGroup from '../../components/RowGroup';
-import { useClubScope } from '../../src/context/MembershipContext';
 import { useMembers } from '../../src/hooks/club';
+import MemberRow from './MemberRow';
 
 const RoleHolders = ({ role }) => {
     const navigation = useNavigation();
-    const { memberId } = useClubScope();
     return (
         <>
             <Heading
@@ -19,13 +17,8 @@ const RoleHolders = ({ role }) => {
             <Loaded query={useMembers({ role })} skeleton={[60]}>
                 {(holders) => (
                     <RowGroup>
-                        {holders.map(({ id, name }) => (
-                            <ListRow
-                                key={id}
-                                leading={<Avatar name={name} isMe={id === memberId} size={36} />}
-                                title={name}
-                                onPress={() => navigation.navigate('Member', { memberId: id })}
-                            />
+                        {holders.map((member) => (
+                            <MemberRow key={member.id} member={member} />
                         ))}
                         {holders.length === 0 && (
                             <ListRow

@@ -38,7 +38,13 @@ const NewsEditorScreen = ({ navigation, route }) => {
     return (
         <Screen isForm title={words.title} footer={<SubmitButton form={form} title={words.submit} />}>
             <Field label="Headline" placeholder="The landing stage is open again" {...bindField(form, 'title')} />
-            <Field multiline label="News" placeholder="What do members need to know?" {...bindField(form, 'body')} />
+            <Field
+                multiline
+                rows={12}
+                label="News"
+                placeholder="What do members need to know?"
+                {...bindField(form, 'body')}
+            />
             <InlineNotice icon="notifications" text={words.effect} />
             <DiscardGuard form={form} />
         </Screen>

@@ -12,7 +12,7 @@ const SessionLinks = ({ session }) => {
 
     const add = async () => {
         const outcome = await addToCalendar(session, sessionLink(session)).catch(() => null);
-        if (outcome === 'added') return showToast('Added to your calendar.', time.dayAndClock(session.start));
+        if (outcome === 'added') return showToast('Added to your calendar.');
         if (outcome === 'updated') return showToast('Already in your calendar.', 'It is up to date.');
         showToast('No access to your calendar.', 'Share the session instead.', 'red');
         return share();

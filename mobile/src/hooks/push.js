@@ -5,6 +5,8 @@ import { useStore } from 'zustand';
 import { useClubScope } from '../context/MembershipContext';
 import { readPushStanding, tappedPush } from '../services/push';
 import { openNotice } from '../utils/noticeKinds';
+import { useMe } from './account';
+import { useActiveMemberships, useSwitchClub } from './memberships';
 
 /** Read afresh on each return to the app, since it is changed in the phone's own settings. */
 export const usePushStanding = () =>
@@ -16,14 +18,19 @@ export const usePushStanding = () =>
         meta: { keepOffline: false },
     }).data;
 
+/** Opens what a tapped notification is about, by way of its club. */
 export const useTappedPushOpened = () => {
     const navigation = useNavigation();
-    const { clubId } = useClubScope();
+    const switchClub = useSwitchClub();
+    const { isFetching } = useMe();
     const { about } = useStore(tappedPush);
+    const isForOpenClub = useClubScope().clubId === about?.clubId;
+    const isForMyClub = useActiveMemberships().some(({ clubId }) => clubId === about?.clubId);
 
     useEffect(() => {
-        if (about?.clubId !== clubId) return;
-        tappedPush.setState({ about: null });
-        openNotice(navigation, about);
-    }, [about, clubId, navigation]);
+        if (isForOpenClub) openNotice(navigation, about);
+        else if (isForMyClub) return void switchClub(about.clubId);
+        // A welcome can arrive before this phone knows that its member was approved.
+        if (about && (isForOpenClub || !isFetching)) tappedPush.setState({ about: null });
+    }, [about, isForOpenClub, isForMyClub, isFetching, navigation, switchClub]);
 };
