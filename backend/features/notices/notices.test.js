@@ -13,9 +13,9 @@ import { connectSocket } from '../../../test/support/sockets.js';
 import { sql } from '../../database/sql.js';
 import { notify } from './queries.js';
 
-let mail = await startMail();
+const mail = await startMail();
 const server = await startTestServer({ ...mail.settings, ...startPush().settings });
-after(() => mail.stop());
+after(mail.stop);
 
 const pushed = [];
 pushes.on('push', (push) => pushed.push(push));
@@ -85,11 +85,11 @@ test('a title stays text in a mail’s subject', async () => {
 test('a mail server that is down delays mail, loses none and holds up no request or push', async () => {
     const { rower, cancel } = await signedUp();
     const phone = await enrol(rower);
-    await mail.stop();
+    mail.setDown(true);
     assert.equal((await cancel()).status, 'cancelled');
     await hasFailed('mail');
 
-    mail = await startMail({ port: Number(new URL(mail.settings.SMTP_URL).port) });
+    mail.setDown(false);
     await retryNow('mail');
     assert.deepEqual([(await mailTo(rower)).length, (await phone()).length], [1, 1]);
 });

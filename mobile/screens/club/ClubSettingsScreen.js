@@ -6,6 +6,7 @@ import RowGroup from '../../components/RowGroup';
 import SavedSwitchRow from '../../components/SavedSwitchRow';
 import Screen from '../../components/Screen';
 import { useChangeClub, useClub } from '../../src/hooks/club';
+import { useConditions } from '../../src/hooks/conditions';
 import { cityOf } from '../../src/utils/timeZones';
 import BankSheet from './BankSheet';
 import ClubNameSheet from './ClubNameSheet';
@@ -24,6 +25,7 @@ const SHEETS = {
 const ClubSettingsScreen = ({ navigation, route }) => {
     const query = useClub();
     const change = useChangeClub();
+    const gaugeName = useConditions().data?.river?.stationName ?? 'No level from it yet';
     const OpenSheet = SHEETS[route.params?.sheet];
     const opening = (sheet) => () => navigation.setParams({ sheet });
 
@@ -89,7 +91,7 @@ const ClubSettingsScreen = ({ navigation, route }) => {
                                 icon="water-outline"
                                 tone="blue"
                                 title="River gauge"
-                                detail={club.gaugeStationId ? `Station ${club.gaugeStationId}` : 'Not set'}
+                                detail={club.gaugeStationId ? gaugeName : 'Not set'}
                                 onPress={() => navigation.navigate('Gauge')}
                             />
                         </RowGroup>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
@@ -7,6 +8,7 @@ import Row from '../../components/Row';
 import { useClubScope } from '../../src/context/MembershipContext';
 import { GAP } from '../../src/theme';
 import { kindOf } from '../../src/utils/noticeKinds';
+import DamagePhoto from '../fleet/DamagePhoto';
 
 const NoticeRow = ({ notice, isNew }) => {
     const navigation = useNavigation();
@@ -25,9 +27,14 @@ const NoticeRow = ({ notice, isNew }) => {
                         {(isNew ? 'New · ' : '') + time.recently(notice.createdAt)}
                     </AppText>
                 </Column>
+                {Boolean(notice.damageId) && <DamagePhoto damageId={notice.damageId} style={styles.photo} />}
             </Row>
         </Card>
     );
 };
+
+const styles = StyleSheet.create({
+    photo: { width: 64, height: 64 },
+});
 
 export default NoticeRow;
