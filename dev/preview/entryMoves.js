@@ -1,11 +1,5 @@
-// The ways into the app, for journeys and screenshots alike.
+// What happens to a phone from outside the app.
 import { APP_SCHEME } from '../../rules/links.js';
-
-export const signIn = async (phone, { email, password }) => {
-    await phone.type('E-mail', email);
-    await phone.type('Password', password);
-    await phone.tap('Sign in');
-};
 
 /** Starts the app as a tapped link would. */
 export const followLink = ({ page }, path) => page.goto(new URL(`?${APP_SCHEME}${path}`, page.url()).href);

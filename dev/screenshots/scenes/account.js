@@ -1,6 +1,7 @@
 import { joiningPath } from '../../../rules/links.js';
+import { signIn } from '../../../test/support/moves.js';
 import { openAccount, openClub } from '../../openClub.js';
-import { followLink, passBiometrics, signIn } from '../../preview/entryMoves.js';
+import { followLink, passBiometrics } from '../../preview/entryMoves.js';
 
 // These people have clubs of their own, which leaves the demo club as it was.
 const millbeck = ({ server }) => openClub(server, { name: 'Millbeck RC' });

@@ -10,7 +10,7 @@ const JoinClubScreen = ({ navigation, route }) => {
     return (
         <JoinForm title="Join a club" code={code} onJoined={close}>
             {code ? (
-                <Invitation code={code} text="Ask to join, and the club will let you in." />
+                <Invitation code={code} text="The club approves each person who asks." />
             ) : (
                 <FormIntro
                     icon="people-outline"
