@@ -36,7 +36,8 @@ const sample = (value, name) => value ?? assert.fail(`furnishClub has no record 
 
 const asDoor = ({ method, path, query, body }) => {
     const name = `${method.toUpperCase()} ${path.replace('/clubs/:clubId', '…')}`;
-    const inputFor = (schema) => schema && sample(club.inputFor(schema), name);
+    const needsInput = !FOR_ANY_ACCOUNT.includes(name);
+    const inputFor = (schema) => (schema && needsInput ? sample(club.inputFor(schema), name) : undefined);
 
     const knock = async (person, clubId = club.id) => {
         const ids = { ...club.ids, clubs: clubId };

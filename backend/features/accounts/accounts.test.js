@@ -223,6 +223,12 @@ describe('deleting an account', () => {
             code: (await openClub(server)).joinCode,
             birthDate: '1990-05-17',
         });
+        const piece = await rower.post('erg-results', {
+            kind: 'piece',
+            date: '2020-01-01',
+            distanceM: 2000,
+            timeTenths: 4200,
+        });
         const socket = await connectSocket(context, server.url, rower);
 
         assert.equal((await rower.try.delete('/me')).status, 204);
@@ -246,6 +252,7 @@ describe('deleting an account', () => {
         const members = await server.db.rows(sql`
             SELECT user_id, name, kept_name, birth_date, status FROM members WHERE id = ANY(${[rower.id, asked.id]})`);
         assert.deepEqual(members, [left, left]);
+        assert.deepEqual(await server.db.rows(sql`SELECT id FROM erg_results WHERE id = ${piece.id}`), []);
         assert.deepEqual((await (await openAccount(server.url, rower)).get('/me')).memberships, []);
     });
 
