@@ -11,12 +11,13 @@ const grantReply = z.object({ access_token: z.string(), refresh_token: z.string(
 const userReply = z.object({ data: z.object({ username: text(200) }) });
 const savedReply = z.object({ data: z.object({ id: z.int() }) });
 
+const refusal = (status, reply) => Object.assign(new Error(`The logbook answered ${status}.`), { status, reply });
+
 /** Gives the reply's JSON. A refusal throws an error with its `status` and `reply`. */
 const call = async (url, options) => {
     const response = await fetch(url, { ...options, signal: AbortSignal.timeout(TIMEOUT_MS) });
     if (response.ok) return response.json();
-    const reply = await response.json().catch(() => null);
-    throw Object.assign(new Error(`The logbook answered ${response.status}.`), { status: response.status, reply });
+    throw refusal(response.status, await response.json().catch(() => null));
 };
 
 export default ({ logbookUrl, logbookClientId, logbookClientSecret, logbookTokenKey }) => {
@@ -28,7 +29,12 @@ export default ({ logbookUrl, logbookClientId, logbookClientSecret, logbookToken
     const key = hash('sha256', logbookTokenKey, 'buffer');
 
     const seal = (tokens) => new EncryptJWT(tokens).setProtectedHeader({ alg: 'dir', enc: 'A256GCM' }).encrypt(key);
-    const unseal = async (sealed) => (await jwtDecrypt(sealed, key)).payload;
+    // Tokens sealed under an earlier key are as good as revoked.
+    const unseal = (sealed) =>
+        jwtDecrypt(sealed, key).then(
+            ({ payload }) => payload,
+            () => Promise.reject(refusal(401)),
+        );
 
     const grant = async (fields) => {
         const body = new URLSearchParams({ ...client, client_secret: logbookClientSecret, ...fields });

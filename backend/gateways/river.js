@@ -60,24 +60,21 @@ export default ({ riverApiUrl }) => {
         return [...ids.map(withId), matching(/^\d+$/.test(search) ? { RLOIid: search } : { search })];
     };
 
-    return {
-        /** The stations that an id, part of a name or a link from the flood website may mean. */
-        findStations: async (search) => {
-            const stations = thoseThatFit(station, (await Promise.all(lookupsFor(search))).flat());
-            return [...new Map(stations.map((each) => [each.id, each])).values()].slice(0, MOST_MATCHES);
-        },
-
-        /** The newest sound level. The measure is chosen afresh each time, since stations change theirs. */
-        read: async (stationId) => {
-            const [item] = await withId(stationId);
-            const levels = thoseThatFit(levelMeasure, item?.measures).sort((a, b) => b.readAt.localeCompare(a.readAt));
-            if (levels.length === 0) throw new Error(`The station ${stationId} gave no level.`);
-            return {
-                ...levels[0],
-                stationId,
-                stationName: anyName.parse(item.label) ?? stationId,
-                riverName: anyName.parse(item.riverName),
-            };
-        },
+    /** The stations that an id, part of a name or a link from the flood website may mean. */
+    const findStations = async (search) => {
+        const stations = thoseThatFit(station, (await Promise.all(lookupsFor(search))).flat());
+        return [...new Map(stations.map((each) => [each.id, each])).values()].slice(0, MOST_MATCHES);
     };
+
+    /** The newest sound level at a station's id or link. Stations change their measures, so none is remembered. */
+    const read = async (gauge) => {
+        const [linked] = readFloodSiteNumber(gauge) ? await findStations(gauge) : [];
+        const [item] = await withId(linked?.id ?? gauge);
+        const [level] = thoseThatFit(levelMeasure, item?.measures).sort((a, b) => b.readAt.localeCompare(a.readAt));
+        if (!level) throw new Error(`The station ${gauge} gave no level.`);
+        const stationName = anyName.parse(item.label) ?? gauge;
+        return { ...level, stationId: gauge, stationName, riverName: anyName.parse(item.riverName) };
+    };
+
+    return { findStations, read };
 };

@@ -25,16 +25,21 @@ const JAMIES_LOG = {
     2: sprints('1:40.6', '1:41.3', '1:42.0', '1:40.9'),
 };
 
-const LONG_ROWS_M = {
-    amara: [21_097, 18_000, 16_000],
-    ben: [21_097, 16_000, 12_000],
-    priya: [18_000, 12_000],
-    isla: [15_000, 10_000],
-    owen: [21_097],
-    lucy: [16_000],
-    zoe: [12_000],
-    sam: [10_000],
-    evie: [5000],
+const LONG_ROWS_M = [21_097, 18_000, 42_195, 16_000, 21_097, 20_000, 25_000];
+
+// How many of those each has rowed.
+const LONG_ROWS_DONE = {
+    amara: 7,
+    ben: 6,
+    priya: 5,
+    isla: 4,
+    owen: 4,
+    lucy: 3,
+    zoe: 3,
+    sam: 3,
+    cara: 3,
+    freya: 2,
+    tom: 1,
 };
 
 export default async ({ people, time }) => {
@@ -42,14 +47,16 @@ export default async ({ people, time }) => {
         person.post('erg-results', { ...result, date: time.day(time.at().subtract(daysAgo, 'days')) });
 
     await people.margaret.patch('', { gaugeStationId: '2200TH', lat: 51.54, lon: -0.9 });
-    await people.priya.post('challenge', { routeId: 'north-sea' });
+    await people.priya.post('challenge', { routeId: 'atlantic' });
     await (
         await openApproval(people.jamie)
     )('Allow');
 
     for (const [daysAgo, result] of Object.entries(JAMIES_LOG)) await log(people.jamie, Number(daysAgo), result);
-    for (const [name, rows] of Object.entries(LONG_ROWS_M)) {
-        for (const [index, distanceM] of rows.entries()) {
+    for (const [name, count] of Object.entries(LONG_ROWS_DONE)) {
+        for (const [index, usualM] of LONG_ROWS_M.slice(0, count).entries()) {
+            // A little apart, so that the leaderboard has no ties.
+            const distanceM = usualM + (index === 1 ? (name.charCodeAt(0) % 20) * 250 : 0);
             await log(people[name], 1 + index * 6, {
                 kind: 'piece',
                 distanceM,

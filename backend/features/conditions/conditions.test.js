@@ -66,6 +66,8 @@ test('a new gauge never shows the old one’s level, and an old reading is stale
     await owner.patch('', { gaugeStationId: '7001' });
     const { levelM, stale } = await readingOf(owner, 'river');
     assert.deepEqual([levelM, stale], [0.91, true]);
+    await owner.patch('', { gaugeStationId: 'https://check-for-flooding.service.gov.uk/station/7002' });
+    assert.equal((await readingOf(owner, 'river')).stationName, 'Ashcombe Lock');
     await owner.patch('', { gaugeStationId: null });
     assert.equal((await owner.get('conditions')).river, null);
 });

@@ -13,7 +13,7 @@ const sourcesOf = ({ id: clubId, lat, lon, gaugeStationId }, gateways) =>
 
 /**
  * Replies from the cache, and refreshes it behind the reply. Phones hear when a new reading is in.
- * Only a place that has never been asked about is given a moment to answer.
+ * Only a service with no reading yet is given a moment to answer.
  */
 export const describeConditions = async (call) => {
     const { db, gateways, club } = call;

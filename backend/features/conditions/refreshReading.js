@@ -16,7 +16,7 @@ const refresh = async ({ db, gateways }, source) => {
     const newest = claimed.reading?.readAt > fresh.readAt ? claimed.reading : fresh;
     await db.transaction(async (transaction) => {
         await saveReading(transaction, source, newest);
-        announceStale(transaction, rooms.club(source.clubId), ['club']);
+        announceStale(transaction, rooms.club(source.clubId), ['conditions']);
     });
 };
 

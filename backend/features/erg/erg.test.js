@@ -177,6 +177,17 @@ describe('the globe', () => {
         );
     });
 
+    test('deleting an account erases its results, and leaves the boat where it was', async () => {
+        const club = await openClub(server);
+        const leaver = await club.addMember();
+        await club.owner.post('challenge', { routeId: 'channel' });
+        await leaver.post('erg-results', steadyRow(2000));
+        await leaver.delete('/me');
+        assert.deepEqual(await server.db.rows(sql`SELECT id FROM erg_results WHERE member_id = ${leaver.id}`), []);
+        const { doneM, leaderboard } = await club.owner.get('challenge');
+        assert.deepEqual([doneM, leaderboard[0].name], [2000, 'Former member']);
+    });
+
     test('changing the route keeps the metres, and needs a route that is not already rowed', async () => {
         const rower = await newRower();
         await rower.post('challenge', { routeId: 'atlantic' });

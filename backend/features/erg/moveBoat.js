@@ -1,12 +1,13 @@
 import { metres } from '../../../rules/ergTyping.js';
 import { globeRoute } from '../../../rules/globe.js';
 import { announceStale, rooms } from '../../live/announce.js';
-import { addMetres, listActiveMemberIds, markComplete } from '../globe/queries.js';
+import { listActiveIds } from '../clubs/memberQueries.js';
+import { addMetres, markComplete } from '../globe/queries.js';
 import { notify } from '../notices/queries.js';
 
 const finishChallenge = async (db, { id, clubId, routeId, totalM }) => {
     const { name, from, to } = globeRoute(routeId);
-    const [memberIds] = await Promise.all([listActiveMemberIds(db, clubId), markComplete(db, id)]);
+    const [memberIds] = await Promise.all([listActiveIds(db, clubId), markComplete(db, id)]);
     const notice = {
         kind: 'challenge_complete',
         title: `${name} complete`,

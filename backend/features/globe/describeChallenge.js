@@ -1,3 +1,4 @@
+import { globeRoute } from '../../../rules/globe.js';
 import { countRowers, findLatestChallenge, findStanding, listStandings } from './queries.js';
 
 const LEADERS = 50;
@@ -12,5 +13,5 @@ export const describeChallenge = async ({ db, club, member }) => {
         findStanding(db, challenge.id, member.id),
         countRowers(db, challenge.id),
     ]);
-    return { ...challenge, leaderboard: leaders.items, myStanding, rowerCount };
+    return { ...challenge, route: globeRoute(challenge.routeId), leaderboard: leaders.items, myStanding, rowerCount };
 };

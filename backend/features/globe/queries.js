@@ -54,6 +54,3 @@ export const findStanding = (db, challengeId, memberId) =>
 
 export const countRowers = async (db, challengeId) =>
     (await db.row(sql`SELECT count(*) FROM ${rowersIn(challengeId)}`)).count;
-
-export const listActiveMemberIds = async (db, clubId) =>
-    (await db.rows(sql`SELECT id FROM members WHERE club_id = ${clubId} AND status = 'active'`)).map(({ id }) => id);

@@ -1,4 +1,7 @@
 import { globeRoute } from '../../../rules/globe.js';
+import { inHours } from '../../openClub.js';
+
+const OLD_LEVEL = { levelM: 0.91, stationName: 'Ashcombe Weir', readAt: inHours(-7) };
 
 const inErg = (as, ...moves) => ({
     as,
@@ -23,12 +26,15 @@ const asIf = (path, changes) => async (phone) => {
 };
 
 const atSea = (routeId, share, more) => {
-    const { totalM } = globeRoute(routeId);
-    return asIf('challenge', { routeId, totalM, doneM: Math.round(totalM * share), ...more });
+    const route = globeRoute(routeId);
+    const { totalM } = route;
+    return asIf('challenge', { route, routeId, totalM, doneM: Math.round(totalM * share), ...more });
 };
 
 const typeTest = [tap('New result'), choose('Test'), type('Time', '7000')];
 const openTest = tap(/^2000 m test, 7:10.0/);
+const openLogbook = [tap('Settings'), tap(/^Concept2 logbook/)];
+const home = (phone) => phone.openTab('Home');
 const globe = choose('Globe');
 
 export default {
@@ -44,7 +50,7 @@ export default {
     ),
     'log-refused': inErg(
         'jamie',
-        (phone) => phone.page.clock.setSystemTime(Date.now() + 5 * 86_400_000),
+        (phone) => phone.page.clock.setSystemTime(inHours(24 * 5)),
         ...typeTest,
         tap('Save result'),
         see('Edit and send again'),
@@ -70,7 +76,7 @@ export default {
     ),
     'result-delete': inErg('jamie', openTest, tap('Delete')),
     globe: inErg('jamie', globe, see('Leaderboard')),
-    'globe-ocean': inErg('jamie', atSea('atlantic', 0.38), globe, see('Atlantic crossing')),
+    'globe-close': inErg('jamie', atSea('north-sea', 0.38), globe, see('North Sea crossing')),
     'globe-complete': inErg(
         'priya',
         atSea('channel', 1, { status: 'complete', completedAt: new Date() }),
@@ -79,6 +85,18 @@ export default {
     ),
     'globe-none': inErg('priya', asIf('challenge', { id: null, status: null }), globe, see('Choose a route')),
     'globe-routes': inErg('priya', globe, tap('Change the route')),
-    leaderboard: inErg('jamie', globe, tap(/^All \d/), see('Evie Shaw')),
+    leaderboard: inErg('jamie', globe, tap(/^All \d/), see('Tom Okafor')),
     'logbook-connect': inErg('meg', tap('New result'), tap(/^Send to logbook/), see('Connect')),
+    logbook: inErg('jamie', ...openLogbook, see('Disconnect')),
+    'logbook-disconnect': inErg('jamie', ...openLogbook, tap('Disconnect')),
+    'conditions-stale': inErg('jamie', asIf('conditions', { river: OLD_LEVEL }), home, see('Stale')),
+    'conditions-no-gauge': inErg('jamie', asIf('conditions', { river: null }), home, see('9 mph')),
+    gauge: inErg(
+        'margaret',
+        (phone) => phone.openTab('Club'),
+        ...[/^Club admin/, /^Club settings/, /^River gauge/].map(tap),
+        type('Station name, id or link', 'ashcombe'),
+        tap('Find the station'),
+        see('Ashcombe Lock'),
+    ),
 };

@@ -3,6 +3,7 @@ import escapeHtml from 'escape-html';
 import express from 'express';
 
 const SCOPE = 'user:read,results:write';
+const REGISTERED_REDIRECT = /^http:\/\/(127\.0\.0\.1|localhost):\d+\/logbook\/callback$/;
 
 const approvalPage = (allowUrl, denyUrl) => `<!doctype html><html lang="en"><title>Logbook stand-in</title>
 <body style="font: 17px system-ui; margin: 3em"><h1>Logbook stand-in</h1><p>Let Stakeboat add results to your logbook?</p>
@@ -16,10 +17,12 @@ export const oauthRoutes = (client, accounts) => {
     const routes = express.Router();
 
     routes.get('/authorize', ({ query }, response) => {
-        if (query.client_id !== client.id || query.response_type !== 'code' || query.scope !== SCOPE) {
+        const redirectUri = query.redirect_uri;
+        const isClient = query.client_id === client.id && REGISTERED_REDIRECT.test(redirectUri);
+        if (!isClient || query.response_type !== 'code' || query.scope !== SCOPE) {
             return response.status(400).json({ error: 'invalid_request', error_description: 'Check the parameters.' });
         }
-        const redirectUri = query.redirect_uri;
+
         const account = { username: `rower${accounts.length + 1}`, code: randomUUID(), redirectUri, results: [] };
         accounts.push(account);
         return response.send(approvalPage(`${redirectUri}?code=${account.code}`, `${redirectUri}?error=access_denied`));

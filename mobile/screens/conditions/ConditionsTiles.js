@@ -13,11 +13,12 @@ const ConditionsTiles = () => {
     return (
         <>
             <Row gap={GAP} style={styles.tiles}>
-                {weather && <ReadingTile title="Wind" reading={weather} {...weatherInWords(weather)} />}
+                {weather && <ReadingTile reading={weather} isAlone={!river} {...weatherInWords(weather)} />}
                 {river && (
                     <ReadingTile
                         title="River"
                         reading={river}
+                        isAlone={!weather}
                         value={levelInWords(river)}
                         details={[river.stationName, river.riverName]}
                         icon="water-outline"

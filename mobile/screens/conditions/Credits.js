@@ -1,6 +1,7 @@
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Tap from '../../components/Tap';
+import { openInBrowser } from '../../src/services/browser';
 
 const WEATHER_LINK = 'https://open-meteo.com/';
 
@@ -22,7 +23,7 @@ const Credits = ({ hasWeather, hasRiver }) => {
     );
     if (!hasWeather) return words;
     return (
-        <Tap role="link" onPress={() => Linking.openURL(WEATHER_LINK)} style={styles.link}>
+        <Tap role="link" onPress={() => openInBrowser(WEATHER_LINK)} style={styles.link}>
             {words}
         </Tap>
     );

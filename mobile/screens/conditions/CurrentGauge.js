@@ -3,13 +3,14 @@ import Card from '../../components/Card';
 import Fault from '../../components/Fault';
 import ListRow from '../../components/ListRow';
 import { useClubScope } from '../../src/context/MembershipContext';
-import { useConditions, useSaveGauge } from '../../src/hooks/conditions';
+import { useChangeClub } from '../../src/hooks/club';
+import { useConditions } from '../../src/hooks/conditions';
 import { levelInWords } from '../../src/utils/conditionsWords';
 
 const CurrentGauge = ({ stationId }) => {
     const { time } = useClubScope();
     const river = useConditions().data?.river;
-    const save = useSaveGauge();
+    const save = useChangeClub();
 
     const gaugeInWords = () => {
         if (!stationId) return { title: 'No gauge', detail: 'Choose one, and its level shows on Home' };

@@ -7,13 +7,14 @@ import Heading from '../../components/Heading';
 import InlineNotice from '../../components/InlineNotice';
 import RowGroup from '../../components/RowGroup';
 import SubmitButton from '../../components/SubmitButton';
-import { useGaugeSearch, useSaveGauge } from '../../src/hooks/conditions';
+import { useChangeClub } from '../../src/hooks/club';
+import { useGaugeSearch } from '../../src/hooks/conditions';
 import { bindField, useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { showToast } from '../../src/services/toast';
 
 const GaugeSearch = ({ club }) => {
     const { data: stations, mutateAsync: find } = useGaugeSearch();
-    const save = useSaveGauge();
+    const save = useChangeClub();
     const form = useSchemaForm({
         schema: gaugeSearch,
         initialValues: { search: '' },

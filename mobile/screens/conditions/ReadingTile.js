@@ -10,7 +10,7 @@ import { useNow } from '../../src/hooks/useNow';
 import { GAP } from '../../src/theme';
 
 /** One reading and when it was taken. The phone judges its age, so that a cached one goes stale too. */
-const ReadingTile = ({ title, reading, value, unit, details, icon, tone }) => {
+const ReadingTile = ({ title, reading, value, details, icon, tone, isAlone }) => {
     const { time } = useClubScope();
     const now = useNow();
     const isOld = isStale(reading, now);
@@ -18,7 +18,7 @@ const ReadingTile = ({ title, reading, value, unit, details, icon, tone }) => {
 
     return (
         <Card accessible style={styles.tile}>
-            <Row spread gap={4}>
+            <Row spread wrap gap={2}>
                 <AppText size="caps" tone="faint">
                     {title}
                 </AppText>
@@ -29,7 +29,6 @@ const ReadingTile = ({ title, reading, value, unit, details, icon, tone }) => {
             <Row spread wrap={isOld} gap={2}>
                 <AppText size="heading" tone={isOld ? 'second' : 'ink'}>
                     {value}
-                    {Boolean(unit) && <AppText size="label" tone="second">{` ${unit}`}</AppText>}
                 </AppText>
                 {isOld ? (
                     <Pill label="Stale" icon="time-outline" tone="amber" />
@@ -38,14 +37,14 @@ const ReadingTile = ({ title, reading, value, unit, details, icon, tone }) => {
                 )}
             </Row>
             <AppText size="small" tone="second">
-                {details.filter(Boolean).join('\n')}
+                {details.filter(Boolean).join(isAlone ? ' · ' : '\n')}
             </AppText>
         </Card>
     );
 };
 
 const styles = StyleSheet.create({
-    tile: { flex: 1, gap: 2, paddingVertical: GAP, paddingRight: GAP },
+    tile: { flex: 1, gap: 2, padding: GAP, paddingLeft: 14, paddingRight: 10 },
 });
 
 export default ReadingTile;

@@ -10,6 +10,7 @@ import Segment from '../../components/Segment';
 import SubmitButton from '../../components/SubmitButton';
 import { useClubScope } from '../../src/context/MembershipContext';
 import { useChangeErgResult, useErgBests, useLogErgResult } from '../../src/hooks/erg';
+import { useLogbook } from '../../src/hooks/logbook';
 import { usePreference } from '../../src/hooks/usePreference';
 import { bindField, useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { showToast } from '../../src/services/toast';
@@ -40,12 +41,16 @@ const ErgEditorScreen = ({ navigation, route }) => {
     const bests = useErgBests();
     const logResult = useLogErgResult();
     const change = useChangeErgResult();
+    const hasLogbook = Boolean(useLogbook().data?.link);
     const [sentLastTime, rememberSending] = usePreference(`logbook/${memberId}`, false);
     const schema = useMemo(() => typedErgResultIn(time), [time]);
 
     const form = useSchemaForm({
         schema,
-        initialValues: result || refused ? ergFormOf(result ?? refused.body) : blankErgForm(time.day(), sentLastTime),
+        initialValues:
+            result || refused
+                ? ergFormOf(result ?? refused.body)
+                : blankErgForm(time.day(), hasLogbook && sentLastTime),
         onSubmit: async (values) => {
             if (result) {
                 await change.mutateAsync({ id: result.id, ...values });

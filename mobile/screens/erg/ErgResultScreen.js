@@ -12,9 +12,8 @@ import { resultLabel } from '../../src/utils/ergWords';
 import LogbookStatus from './LogbookStatus';
 import ResultDetail from './ResultDetail';
 
-const ResultActions = ({ result, navigation }) => {
+const ResultActions = ({ result, removal, navigation }) => {
     const { time } = useClubScope();
-    const removal = useRemoveErgResult();
     const [isAsking, setAsking] = useState(false);
     const holders = [
         'your log',
@@ -56,7 +55,9 @@ const ResultActions = ({ result, navigation }) => {
 };
 
 const ErgResultScreen = ({ navigation, route }) => {
-    const query = useErgResult(route.params.resultId);
+    const removal = useRemoveErgResult();
+    // Reading a result that has just been deleted would flash an error as the screen leaves.
+    const query = useErgResult(route.params.resultId, { enabled: removal.isIdle || removal.isError });
     return (
         <Screen title="Result" refreshedAt={query.dataUpdatedAt}>
             <Loaded query={query} skeleton={[100, 170]}>
@@ -64,7 +65,7 @@ const ErgResultScreen = ({ navigation, route }) => {
                     <>
                         <ResultDetail result={result} />
                         <LogbookStatus result={result} />
-                        <ResultActions result={result} navigation={navigation} />
+                        <ResultActions result={result} removal={removal} navigation={navigation} />
                     </>
                 )}
             </Loaded>

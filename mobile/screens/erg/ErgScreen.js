@@ -4,11 +4,11 @@ import Loaded from '../../components/Loaded';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import Segment from '../../components/Segment';
-import { useErgResults } from '../../src/hooks/erg';
+import { useErgEntries, useErgResults } from '../../src/hooks/erg';
 import { useChallenge } from '../../src/hooks/globe';
 import Challenge from '../globe/Challenge';
 import ErgLog from './ErgLog';
-import ErgRefusals from './ErgRefusals';
+import ErgRefusal from './ErgRefusal';
 
 const VIEWS = [
     { value: 'log', label: 'Log' },
@@ -18,6 +18,7 @@ const VIEWS = [
 const ErgScreen = ({ navigation, route }) => {
     const results = useErgResults();
     const challenge = useChallenge();
+    const refused = useErgEntries().filter((entry) => entry.refusal);
     const view = route.params?.view ?? 'log';
 
     const header = (
@@ -38,7 +39,9 @@ const ErgScreen = ({ navigation, route }) => {
                     style={styles.add}
                 />
             </Row>
-            <ErgRefusals />
+            {refused.map((entry) => (
+                <ErgRefusal key={entry.key} entry={entry} />
+            ))}
         </>
     );
 

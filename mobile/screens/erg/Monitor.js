@@ -10,7 +10,7 @@ import { GUTTER, themedStyles, tint } from '../../src/theme';
 import Caption from './Caption';
 import Splits from './Splits';
 
-const Figure = ({ name, value, unit, blank }) => (
+const Figure = ({ name, value, unit }) => (
     <Column
         fill
         accessible
@@ -19,7 +19,7 @@ const Figure = ({ name, value, unit, blank }) => (
     >
         <Caption tone="onColour">{name}</Caption>
         <AppText size="display" tone="onColour" lines={1} adjustsFontSizeToFit>
-            {value ?? blank}
+            {value ?? '–'}
             {unit && <AppText size="subheading" tone="onColour">{` ${unit}`}</AppText>}
         </AppText>
     </Column>
@@ -32,8 +32,8 @@ const Monitor = ({ result, praise }) => {
     return (
         <Hero>
             <Row top>
-                <Figure name="Pace per 500 m" value={result && ergClock(paceOf(result))} blank="–:––.–" />
-                <Figure name="Power" value={result && String(wattsOf(result))} unit="W" blank="–" />
+                <Figure name="Pace per 500 m" value={result && ergClock(paceOf(result))} />
+                <Figure name="Power" value={result && String(wattsOf(result))} unit="W" />
             </Row>
             {result ? (
                 <Splits result={result} />

@@ -1,5 +1,5 @@
 import AppText from '../../components/AppText';
-import Column from '../../components/Column';
+import Labelled from '../../components/Labelled';
 import Segment from '../../components/Segment';
 
 const WEIGHT_CLASSES = [
@@ -8,15 +8,12 @@ const WEIGHT_CLASSES = [
 ];
 
 const WeightClassChoice = (choice) => (
-    <Column gap={4}>
-        <AppText size="label" tone="second">
-            Weight class
-        </AppText>
+    <Labelled label="Weight class">
         <Segment label="Weight class" options={WEIGHT_CLASSES} {...choice} />
         <AppText size="small" tone="faint">
             The logbook needs it with every result. Your club does not see it.
         </AppText>
-    </Column>
+    </Labelled>
 );
 
 export default WeightClassChoice;

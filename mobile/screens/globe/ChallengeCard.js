@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { totalOf } from '../../../rules/erg';
 import { metres } from '../../../rules/ergTyping';
-import { globeRoute, shareRowed } from '../../../rules/globe';
+import { shareRowed } from '../../../rules/globe';
 import { counted } from '../../../rules/words';
 import AppText from '../../components/AppText';
 import CapacityBar from '../../components/CapacityBar';
@@ -31,7 +31,7 @@ const ChallengeCard = ({ challenge }) => {
             .filter(isWaiting)
             .map((entry) => entry.body),
     ).distanceM;
-    const route = globeRoute(challenge.routeId);
+    const { route } = challenge;
     const share = shareRowed(challenge);
     const doneM = Math.round(share * challenge.totalM);
     const landfall = challenge.status === 'complete' && `You made it to ${route.to}!`;

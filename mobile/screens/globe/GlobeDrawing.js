@@ -40,6 +40,7 @@ const GlobeDrawing = ({ voyage, centre, zoom }) => {
                 <Circle {...DISC} fill={shade} fillOpacity={0.55} />
                 <Path d={grid} fill="none" stroke={brand.white} strokeOpacity={0.1} strokeWidth={0.7} />
                 <Path d={land} fill={brand.lilac} fillOpacity={0.8} />
+                <Circle {...DISC} fill="none" stroke={brand.violet} />
                 <Path d={pathOf(voyage.toGo)} {...COURSE} strokeWidth={2} strokeDasharray="0.1 5" />
                 <Path d={pathOf(voyage.rowed)} {...COURSE} strokeWidth={3} />
                 {ports.map(({ name, at }) => (

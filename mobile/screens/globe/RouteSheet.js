@@ -1,5 +1,6 @@
 import { metres } from '../../../rules/ergTyping';
 import { GLOBE_ROUTES, routeChoice } from '../../../rules/globe';
+import { withThousands } from '../../../rules/money';
 import ChoiceRow from '../../components/ChoiceRow';
 import RowGroup from '../../components/RowGroup';
 import Sheet from '../../components/Sheet';
@@ -35,7 +36,7 @@ const RouteSheet = ({ challenge, onClose }) => {
                     <ChoiceRow
                         key={id}
                         title={name}
-                        detail={`${from} to ${to} · ${metres(totalM)}`}
+                        detail={`${from} to ${to} · ${withThousands(Math.round(totalM / 1000))}\u00a0km`}
                         isChosen={id === form.values.routeId}
                         onPress={() => form.setFieldValue('routeId', id)}
                     />

@@ -14,10 +14,11 @@ export const useErgResults = () => useClubPages(['erg', 'list'], readErgResults,
 export const useErgBests = () => useClubQuery(['erg', 'bests'], readErgBests);
 
 /** A result opens at once, signal or not, from its row in the log or among the bests. */
-export const useErgResult = (id) => {
+export const useErgResult = (id, { enabled }) => {
     const { clubId } = useClubScope();
     const queryClient = useQueryClient();
     const query = useClubQuery(['erg', 'result', id], (_, options) => readErgResult(clubId, id, options), {
+        enabled,
         meta: { keepOffline: false },
     });
     return query.data ? query : { ...query, data: listedErgResult(queryClient, clubId, id) };

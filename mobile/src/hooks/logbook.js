@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { Linking } from 'react-native';
 import { changeLogbook, disconnectLogbook, readLogbook, requestLogbookLink } from '../api/logbook';
+import { openInBrowser } from '../services/browser';
 import { useSave } from './useSave';
 
 /** The logbook belongs to the account, whichever club is open. */
@@ -8,7 +8,7 @@ export const useLogbook = () => useQuery({ queryKey: ['logbook'], queryFn: ({ si
 
 /** Opens Concept2's own page in the browser. The server announces the link once the member has approved it. */
 export const useConnectLogbook = () =>
-    useSave(async (_clubId, choices) => Linking.openURL((await requestLogbookLink(choices)).url), ['logbook']);
+    useSave(async (_clubId, choices) => openInBrowser((await requestLogbookLink(choices)).url), ['logbook']);
 
 export const useChangeLogbook = () => useSave((_clubId, choices) => changeLogbook(choices), ['logbook']);
 

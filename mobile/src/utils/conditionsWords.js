@@ -23,9 +23,10 @@ const mph = (kph) => Math.round(kph / KPH_IN_MPH);
 export const weatherInWords = ({ windKph, gustKph, windFromDegrees, temperatureC, weatherCode, isDay }) => {
     const sky = weatherCode === null ? {} : SKIES.find(({ last }) => weatherCode <= last);
     const temperature = `${Math.round(temperatureC)}°C`.replace('-', '−');
+    const from = COMPASS[Math.round(windFromDegrees / 45) % COMPASS.length];
     return {
+        title: windFromDegrees === null ? 'Wind' : `${from} wind`,
         value: `${mph(windKph)} mph`,
-        unit: windFromDegrees === null ? '' : COMPASS[Math.round(windFromDegrees / 45) % COMPASS.length],
         details: [
             gustKph !== null && `Gusts ${mph(gustKph)} mph`,
             [temperature, sky.words].filter(Boolean).join(' · '),

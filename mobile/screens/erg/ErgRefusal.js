@@ -3,11 +3,10 @@ import { useState } from 'react';
 import Button from '../../components/Button';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import InlineNotice from '../../components/InlineNotice';
-import { useErgEntries } from '../../src/hooks/erg';
 import { useOutbox } from '../../src/hooks/useOutbox';
 
 /** A refused result is the only copy of what was typed, so it can be corrected, and is not dropped unasked. */
-export const ErgRefusal = ({ entry }) => {
+const ErgRefusal = ({ entry }) => {
     const navigation = useNavigation();
     const { dismiss } = useOutbox();
     const [isAsking, setAsking] = useState(false);
@@ -38,9 +37,4 @@ export const ErgRefusal = ({ entry }) => {
     );
 };
 
-const ErgRefusals = () =>
-    useErgEntries()
-        .filter((entry) => entry.refusal)
-        .map((entry) => <ErgRefusal key={entry.key} entry={entry} />);
-
-export default ErgRefusals;
+export default ErgRefusal;
