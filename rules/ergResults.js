@@ -6,20 +6,21 @@ import { day, flag, oneOf, optionalText, typed, whole } from './fields.js';
 export const MOST_INTERVALS = 50;
 const FARTHEST_M = 500_000;
 const LONGEST_HOURS = 48;
+const LONGEST_TENTHS = LONGEST_HOURS * 36_000;
 const FASTEST_PACE_TENTHS = 600;
 
 const NO_DISTANCE = 'Enter a distance such as 2000 or 2k.';
 const NO_TIME = 'Enter a time such as 7:05.3 or 7053.';
 const NO_INTERVALS = 'Add at least one interval.';
+const TOO_FAR = `A result can be at most ${metres(FARTHEST_M)}.`;
+const TOO_LONG = `A result can be at most ${LONGEST_HOURS} hours.`;
 
 const distanceM = z
     .int('Enter the distance in whole metres.')
     .min(1, 'The distance must be more than zero.')
-    .max(FARTHEST_M, `The distance can be at most ${metres(FARTHEST_M)}.`);
+    .max(FARTHEST_M, TOO_FAR);
 
-const tenths = z
-    .int('Enter the time in whole tenths of a second.')
-    .max(LONGEST_HOURS * 36_000, `The time can be at most ${LONGEST_HOURS} hours.`);
+const tenths = z.int('Enter the time in whole tenths of a second.').max(LONGEST_TENTHS, TOO_LONG);
 
 const timeTenths = tenths.min(1, 'The time must be more than zero.');
 
@@ -28,7 +29,7 @@ const paceFault = (effort) =>
 
 const reporting = (faultsOf) => (value, context) => {
     for (const [field, message] of Object.entries(faultsOf(value))) {
-        if (message) context.addIssue({ code: 'custom', path: [field], message });
+        if (message) context.addIssue({ code: 'custom', path: field.split('.'), message });
     }
 };
 
@@ -58,9 +59,19 @@ export const newErgResult = fields.extend({ fixed: fields.shape.fixed.default('d
 
 export const ergResultChanges = fields.partial();
 
+const intervalFaults = (intervals) => {
+    if (!intervals?.length) return { intervals: NO_INTERVALS };
+    const total = totalOf(intervals);
+    const last = `intervals.${intervals.length - 1}`;
+    return {
+        [`${last}.distanceM`]: total.distanceM > FARTHEST_M && TOO_FAR,
+        [`${last}.timeTenths`]: total.timeTenths > LONGEST_TENTHS && TOO_LONG,
+    };
+};
+
 const effortFaults = (result) =>
     result.kind === 'intervals'
-        ? { intervals: !result.intervals?.length && NO_INTERVALS }
+        ? intervalFaults(result.intervals)
         : {
               intervals: result.intervals?.length > 0 && 'Only an interval session has intervals.',
               distanceM: result.distanceM === undefined && NO_DISTANCE,

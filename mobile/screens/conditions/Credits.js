@@ -31,7 +31,7 @@ const Credits = ({ hasWeather, hasRiver }) => {
 
 const styles = StyleSheet.create({
     words: { paddingHorizontal: 4, fontWeight: '400' },
-    link: { marginTop: -12, marginBottom: -8 },
+    link: { marginTop: -12, marginBottom: -12, paddingTop: 6, paddingBottom: 10 },
 });
 
 export default Credits;
