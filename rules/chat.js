@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { flag, id, oneOf, text } from './fields.js';
 import { withThousands } from './money.js';
+import { may } from './permissions.js';
 
 export const MAX_MESSAGE_LENGTH = 4000;
 const MOST_CHOSEN = 5000;
@@ -15,6 +16,9 @@ export const messageBody = z
     .superRefine((value, context) => {
         for (const { message } of words.safeParse(value).error?.issues ?? []) context.addIssue(message);
     });
+
+/** The web addresses in a message, without the punctuation that follows them. */
+export const linksIn = (body) => [...new Set(body.match(/https?:\/\/[^\s<>"]*[^\s<>".,;:!?)’”']/g) ?? [])];
 
 export const newMessage = z.object({ id, channelId: id, body: messageBody }, 'Send an id, a channel and a body.');
 
@@ -51,6 +55,8 @@ export const reportOutcome = z
         path: ['removeMessage'],
         error: 'Only an actioned report can remove its message.',
     });
+
+export const isOfficer = (member) => may(member, 'safeguarding.review');
 
 export const isOneAdultAndOneJunior = (people) => people.length === 2 && people[0].isJunior !== people[1].isJunior;
 

@@ -1,47 +1,47 @@
 import { given, sql } from '../../backend/database/sql.js';
 import { generalOf, makeChannel, openDm, say, socketOf } from '../chatClient.js';
 
-const DAY = 24 * 60;
-
-// Each line is how many minutes ago it was sent, by whom, and its words.
+// Each line is how many days ago it was sent, at what time, by whom, and its words.
 const GENERAL = [
-    [2 * DAY, 'margaret', 'Work party on Sunday after the outings. Bring gloves: the pontoon needs a scrub.'],
-    [DAY + 200, 'ben', 'Has anyone seen a 13 mm spanner? It was on the trestles by bay two.'],
-    [DAY + 185, 'lucy', 'In the cox box, where it always ends up 🙂'],
-    [DAY + 40, 'sam', 'Some of the novices are a waste of a seat, frankly.'],
-    [95, 'priya', 'Trailer loading for the head is Friday at 18:00.'],
-    [94, 'priya', 'Please de-rig your own boat and tape the nuts to the riggers.'],
+    [3, '19:05', 'margaret', 'Work party on Sunday after the outings. Bring gloves: the pontoon needs a scrub.'],
+    [2, '08:34', 'ben', 'Has anyone seen a 13 mm spanner? It was on the trestles by bay two.'],
+    [2, '08:49', 'lucy', 'In the cox box, where it always ends up.'],
+    [2, '20:14', 'sam', 'Some of the novices are a waste of a seat, frankly.'],
+    [1, '17:20', 'priya', 'Trailer loading for the head is Friday at 18:00.'],
+    [1, '17:21', 'priya', 'Please de-rig your own boat and tape the nuts to the riggers.'],
 ];
 const JUNIOR_SQUAD = [
-    [DAY, 'tom', 'The river is still high. I’ll check the gauge first thing tomorrow and let you all know.'],
-    [62, 'tom', 'It’s dropping nicely. Junior sculling is on for Sunday.'],
-    [55, 'evie', 'Brilliant! Can Leo and I take the double?'],
-    [48, 'jamie', 'I’m happy to help you rig it.'],
-    [44, 'leo', 'Thanks, Jamie!'],
+    [2, '18:20', 'tom', 'The river is still high. I’ll check the gauge first thing tomorrow and let you all know.'],
+    [1, '17:48', 'tom', 'It’s dropping nicely. Junior sculling is on for Sunday.'],
+    [1, '17:55', 'evie', 'Brilliant! Can Leo and I take the double?'],
+    [1, '18:02', 'jamie', 'I’m happy to help you rig it.'],
+    [1, '18:06', 'leo', 'Thanks, Jamie!'],
 ];
 const SENIOR_SQUAD = [
-    [3 * DAY, 'tom', 'Good work this morning. The catches were much sharper in the second piece.'],
-    [3 * DAY - 12, 'isla', 'It finally sat level at 28. Same again next week?'],
+    [4, '10:30', 'tom', 'Good work this morning. The catches were much sharper in the second piece.'],
+    [4, '10:42', 'isla', 'It finally sat level at 28. Same again next week?'],
 ];
 const LIFT = [
-    [DAY + 300, 'jamie', 'Do you need a lift to the club this week?'],
-    [21, 'isla', 'Yes please!'],
-    [20, 'isla', 'I’ll be at the corner at 06:15 with coffee.'],
+    [2, '12:54', 'jamie', 'Do you need a lift to the club this week?'],
+    [1, '20:33', 'isla', 'Yes please!'],
+    [1, '20:34', 'isla', 'I’ll be at the corner at 06:15 with coffee.'],
 ];
 const COACHING = [
-    [DAY + 90, 'evie', 'What split should I aim for in the 2k test?'],
-    [DAY + 70, 'tom', 'Start at 2:05 and hold it to halfway. We’ll go through the plan with the squad on Sunday.'],
+    [2, '16:24', 'evie', 'What split should I aim for in the 2k test?'],
+    [2, '16:44', 'tom', 'Start at 2:05 and hold it to halfway. We’ll go through the plan with the squad on Sunday.'],
 ];
 
-export default async ({ server, people }) => {
+export default async ({ server, people, time }) => {
     const { tom, priya, jamie, isla, evie, leo, owen, lucy, cara, amara, ben, zoe, freya } = people;
     const sockets = {};
     const socketFor = (name) => (sockets[name] ??= socketOf(server.url, people[name]));
     const sent = [];
 
     const converse = async (channel, lines) => {
-        for (const [minutes, name, body] of lines)
-            sent.push({ ...(await say(socketFor(name), channel, body)), minutes });
+        for (const [days, clock, name, body] of lines) {
+            const sentAt = time.at(`${time.day(time.at().subtract(days, 'days'))} ${clock}`).toISOString();
+            sent.push({ ...(await say(socketFor(name), channel, body)), sentAt });
+        }
         return channel;
     };
     const read = (member, channel, upToSeq) => member.post(`channels/${channel.id}/read`, { upToSeq });
@@ -68,8 +68,8 @@ export default async ({ server, people }) => {
     for (const socket of Object.values(sockets)) socket.close();
 
     await server.db.rows(sql`
-        UPDATE messages SET created_at = now() - minutes * interval '1 minute'
-        FROM ${given(sent, { id: 'uuid', minutes: 'int' })} WHERE messages.id = given.id`);
+        UPDATE messages SET created_at = sent_at
+        FROM ${given(sent, { id: 'uuid', sentAt: 'timestamptz' })} WHERE messages.id = given.id`);
     await server.db.rows(sql`
         UPDATE channels SET overseen_at = messages.created_at
         FROM messages WHERE channel_id = channels.id AND seq = last_overseen_seq`);

@@ -1,4 +1,4 @@
-import { may } from '../../../rules/permissions.js';
+import { isOfficer } from '../../../rules/chat.js';
 import { readPage } from '../../database/paging.js';
 import { assignments, sql, when } from '../../database/sql.js';
 import { notBlockedBy } from './blockQueries.js';
@@ -6,6 +6,10 @@ import { isJuniorIn, PARTICIPANTS } from './participantQueries.js';
 
 // The badge stops at 99, so counting stops too, however long the thread.
 const UNREAD_WINDOW = 200;
+
+// OFFSET 0 stops the planner from working this out for every channel at once.
+const hasJunior = ({ timeZone }) =>
+    sql`EXISTS (SELECT FROM ${PARTICIPANTS} WHERE channel_id = channels.id AND ${isJuniorIn(timeZone)} OFFSET 0)`;
 
 const latestMessage = (reader) => sql`
     SELECT id, author_id, left(body, 200) AS body, created_at FROM messages
@@ -26,7 +30,8 @@ const unreadCount = (reader) => sql`
 /** The conversations that `reader` is in, and those that they may read as an officer. It ends in a WHERE clause. */
 const readableBy = (reader) => sql`
     SELECT channels.id, channels.club_id, channels.kind, channels.name, channels.is_general, channels.last_overseen_seq,
-        place.from_seq, access.*, headcount.*, (${unreadCount(reader)}) AS unread_count,
+        place.from_seq, access.*, ${hasJunior(reader)} AS has_junior, (${unreadCount(reader)}) AS unread_count,
+        (SELECT count(*) FROM ${PARTICIPANTS} WHERE channel_id = channels.id) AS member_count,
         CASE WHEN access.oversight THEN overseen_at ELSE coalesce(latest.created_at, channels.created_at) END AS active_at,
         (
             SELECT json_build_object('id', latest.id, 'body', latest.body, 'authorId', id, 'name', name, 'keptName', kept_name)
@@ -45,15 +50,19 @@ const readableBy = (reader) => sql`
         SELECT place.from_seq IS NULL AS oversight,
             CASE WHEN place.from_seq IS NULL THEN last_overseen_seq ELSE last_seq END AS up_to_seq
     ) access
-    CROSS JOIN LATERAL (
-        SELECT count(*) AS member_count, coalesce(bool_or(${isJuniorIn(reader.timeZone)}), false) AS has_junior
-        FROM ${PARTICIPANTS} WHERE channel_id = channels.id
-    ) headcount
     LEFT JOIN LATERAL (${latestMessage(reader)}) latest ON true
     WHERE channels.club_id = ${reader.clubId}
-        AND (NOT access.oversight ${when(may(reader, 'safeguarding.review'), sql`OR has_junior OR last_overseen_seq > 0`)})`;
+        AND (NOT access.oversight ${when(isOfficer(reader), sql`OR last_overseen_seq > 0 OR ${hasJunior(reader)}`)})`;
 
-export const findReadableChannel = (db, reader, id) => db.row(sql`${readableBy(reader)} AND channels.id = ${id}`);
+const oneReadableBy = (reader, id) => sql`${readableBy(reader)} AND channels.id = ${id}`;
+
+export const findReadableChannel = (db, reader, id) => db.row(oneReadableBy(reader, id));
+
+/** Only how much of a conversation the reader may read, which spares the database its counting. */
+export const findAccess = (db, reader, id) =>
+    db.row(
+        sql`SELECT id, oversight, from_seq, up_to_seq, last_overseen_seq FROM (${oneReadableBy(reader, id)}) channel`,
+    );
 
 /** The most recently active first. `view` narrows it to the reader's 'own' conversations or to their 'oversight'. */
 export const listReadableChannels = (db, reader, { view, cursor, limit }) => {
@@ -64,7 +73,7 @@ export const listReadableChannels = (db, reader, { view, cursor, limit }) => {
     const oversight = sql`
         ${readableBy(reader)} AND access.oversight ${before(sql`(overseen_at, channels.id)`)}
         ORDER BY overseen_at DESC, channels.id DESC LIMIT ${limit + 1}`;
-    const both = may(reader, 'safeguarding.review') ? sql`(${own}) UNION ALL (${oversight})` : own;
+    const both = isOfficer(reader) ? sql`(${own}) UNION ALL (${oversight})` : own;
 
     return readPage(
         db,

@@ -1,15 +1,15 @@
-import { may } from '../../../rules/permissions.js';
+import { isOfficer } from '../../../rules/chat.js';
 import { found, notAllowed } from '../../support/refusal.js';
 import { findMessage, listMessages } from './messageQueries.js';
 import { pageParticipants, saveReadSeq } from './participantQueries.js';
-import { ensureGeneral, findReadableChannel, listReadableChannels } from './queries.js';
+import { ensureGeneral, findAccess, findReadableChannel, listReadableChannels } from './queries.js';
 import { channelView, messageView } from './views.js';
 
 /** To anyone who may not read it, a conversation does not exist. */
-export const readableChannel = async (db, member, id) =>
-    found(await findReadableChannel(db, member, id), 'conversation');
+export const readableChannel = async (db, member, id) => found(await findAccess(db, member, id), 'conversation');
 
-export const describeChannel = async (db, member, id) => channelView(await readableChannel(db, member, id), member);
+export const describeChannel = async (db, member, id) =>
+    channelView(found(await findReadableChannel(db, member, id), 'conversation'), member);
 
 export const listChannels = async ({ db, club, member, query }) => {
     await ensureGeneral(db, club.id);
@@ -20,7 +20,7 @@ export const listChannels = async ({ db, club, member, query }) => {
 export const listChannelMembers = async ({ db, club, member, params, query }) => {
     await readableChannel(db, member, params.id);
     const page = await pageParticipants(db, params.id, club.timeZone, query);
-    if (may(member, 'safeguarding.review')) return page;
+    if (isOfficer(member)) return page;
     return { ...page, items: page.items.map(({ isJunior, ...person }) => person) };
 };
 
@@ -32,7 +32,7 @@ const seqOf = async (db, channel, messageId) => {
 export const readThread = async ({ db, member, params, query }) => {
     const channel = await readableChannel(db, member, params.id);
     const asOfficer = channel.oversight || query.view === 'oversight';
-    if (asOfficer && !may(member, 'safeguarding.review')) throw notAllowed();
+    if (asOfficer && !isOfficer(member)) throw notAllowed();
 
     const afterSeq = query.after ? await seqOf(db, channel, query.after) : 0;
     const fromSeq = Math.max(afterSeq, asOfficer ? 0 : channel.fromSeq);

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { may } from '../../../rules/permissions.js';
+import { isOfficer } from '../../../rules/chat.js';
 import { announceStale, rooms } from '../../live/announce.js';
 import { found, notFound, Refusal } from '../../support/refusal.js';
 import { notify } from '../notices/queries.js';
 import { callerIn } from './callerIn.js';
 import { findMessage, markRemoved } from './messageQueries.js';
 import { listParticipants } from './participantQueries.js';
-import { findReadableChannel } from './queries.js';
+import { findAccess } from './queries.js';
 import { countReportsThisHour, findReport, insertReport, saveReportStatus } from './reportQueries.js';
 import { idsOf, listOfficersBut } from './safeguards.js';
 
@@ -18,8 +18,8 @@ const NOBODY_TO_TELL =
     'Your report is kept, but the club has no safeguarding officer who may read it. Please contact your governing body.';
 
 const mayRead = async (db, member, message) => {
-    if (message.overseen && may(member, 'safeguarding.review')) return true;
-    const channel = await findReadableChannel(db, member, message.channelId);
+    if (message.overseen && isOfficer(member)) return true;
+    const channel = await findAccess(db, member, message.channelId);
     return channel?.oversight === false && message.seq > channel.fromSeq;
 };
 

@@ -55,7 +55,7 @@ export default {
         await reaching('Report sent', 'Send the report')(phone);
     }),
     block: inThread('ben', 'General', reaching('Block Sam', 'Profile of Sam Patel', 'Block')),
-    blocked: { as: 'ben', go: reaching('You have blocked nobody', 'Settings', /^Blocked members/) },
+    blocked: { as: 'ben', go: reaching('You have blocked nobody', 'Settings', /Blocked members/) },
     oversight: inOversight(),
     'oversight-thread': inOversight(reaching(/^Start at 2:05/, /^Evie Shaw and Tom Okafor/)),
     reports: inOversight(reaching('Take action', /^Reports queue/)),

@@ -5,20 +5,17 @@ import Button from '../../components/Button';
 import Fault from '../../components/Fault';
 import InlineNotice from '../../components/InlineNotice';
 import Row from '../../components/Row';
-import { useClubScope } from '../../src/context/MembershipContext';
 import { useFindDm, useHasBlocked } from '../../src/hooks/chat';
 import BlockSheet from './BlockSheet';
 import UnblockButton from './UnblockButton';
 
 const MemberChatActions = ({ member }) => {
     const navigation = useNavigation();
-    const { memberId } = useClubScope();
     const hasBlocked = useHasBlocked(member.id);
     const { mutate: findDm, isPending, error } = useFindDm();
     const [isAsking, setAsking] = useState(false);
     const onSuccess = (channel) => navigation.push('Thread', { channelId: channel.id });
 
-    if (member.id === memberId || member.status !== 'active') return null;
     return (
         <>
             {hasBlocked ? (

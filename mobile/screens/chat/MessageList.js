@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { FlatList, ScrollView, StyleSheet } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import EmptyState from '../../components/EmptyState';
-import Loaded, { shownData } from '../../components/Loaded';
+import Loaded from '../../components/Loaded';
 import { useClubScope } from '../../src/context/MembershipContext';
 import { GAP, GUTTER } from '../../src/theme';
 import { placeInThread } from '../../src/utils/threadLayout';
@@ -16,7 +16,7 @@ const MessageList = ({ ref, channel, thread: { query, messages, resend, discard 
     const { time } = useClubScope();
     const [chosen, setChosen] = useState(null);
 
-    if (!shownData(query) || messages.length === 0) {
+    if (messages.length === 0 || query.error?.isRefusal) {
         return (
             <ScrollView contentContainerStyle={styles.content}>
                 <Loaded query={query} skeleton={[56, 84, 56]}>
@@ -52,7 +52,11 @@ const MessageList = ({ ref, channel, thread: { query, messages, resend, discard 
                 )}
                 initialNumToRender={14}
                 onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
-                ListFooterComponent={query.hasNextPage ? <EarlierMessages query={query} /> : null}
+                ListFooterComponent={
+                    <View>
+                        <Loaded query={query}>{() => query.hasNextPage && <EarlierMessages query={query} />}</Loaded>
+                    </View>
+                }
                 maintainVisibleContentPosition={HOLD_POSITION}
                 contentContainerStyle={styles.content}
             />

@@ -1,10 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import { Linking } from 'react-native';
+import { linksIn } from '../../../rules/chat';
 import Button from '../../components/Button';
+import ListRow from '../../components/ListRow';
 import Sheet from '../../components/Sheet';
 import { useClubScope } from '../../src/context/MembershipContext';
 import { copyText } from '../../src/services/clipboard';
 import { showToast } from '../../src/services/toast';
 import QuotedMessage from './QuotedMessage';
+
+const openLink = (link) => Linking.openURL(link).catch(() => showToast('That link did not open.', '', 'red'));
 
 const MessageSheet = ({ message, onClose }) => {
     const navigation = useNavigation();
@@ -34,6 +39,19 @@ const MessageSheet = ({ message, onClose }) => {
             onClose={onClose}
         >
             <QuotedMessage body={message.body} lines={4} />
+            {linksIn(message.body).map((link) => (
+                <ListRow
+                    key={link}
+                    bare
+                    role="link"
+                    icon="open-outline"
+                    tone="blue"
+                    title="Open link"
+                    detail={link}
+                    detailLines={2}
+                    onPress={() => openLink(link)}
+                />
+            ))}
         </Sheet>
     );
 };

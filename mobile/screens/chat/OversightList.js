@@ -24,7 +24,7 @@ const OversightList = ({ header }) => {
                             icon="flag-outline"
                             tone="red"
                             title="Reports queue"
-                            detail="Messages that members have reported"
+                            detail="Reported messages"
                             trailing={<CountBadge count={openReports.length} tone="red" />}
                             onPress={() => navigation.navigate('Reports')}
                         />

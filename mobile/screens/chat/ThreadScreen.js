@@ -1,9 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { counted } from '../../../rules/words';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import { useMarkingRead, useThread } from '../../src/hooks/thread';
+import { useAnnouncement } from '../../src/hooks/useAnnouncement';
 import MessageList from './MessageList';
 import SafeguardingBanner from './SafeguardingBanner';
 import ThreadFooter from './ThreadFooter';
@@ -32,6 +33,8 @@ const Thread = ({ channel, view }) => {
     const list = useRef(null);
     const thread = useThread(channel.id, view);
     useMarkingRead(channel, thread.query.data?.upToSeq);
+    const [newest] = thread.messages;
+    useAnnouncement(useIsFocused() && newest?.authorName && `${newest.authorName}: ${newest.body}`);
 
     const send = (body) => {
         thread.send(body);

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { isOfficer } from '../../../rules/chat';
 import {
     emitBlock,
     emitReport,
@@ -15,7 +16,7 @@ import {
     readReports,
 } from '../api/chat';
 import { useAccount } from '../context/AccountContext';
-import { useMay } from '../context/MembershipContext';
+import { useMembership } from '../context/MembershipContext';
 import { useClubPages, useClubQuery } from './useClubQuery';
 import { useSave } from './useSave';
 
@@ -23,7 +24,7 @@ import { useSave } from './useSave';
 export const NEVER_KEPT = { meta: { keepOffline: false }, gcTime: 0 };
 
 // With this in its key, a query asks the server afresh the moment the role is gained or lost.
-export const useIsOfficer = () => useMay('safeguarding.review');
+export const useIsOfficer = () => isOfficer(useMembership());
 
 export const useOwnChannels = (options) => useClubQuery(['channels', 'own'], readOwnChannels, options);
 
