@@ -37,7 +37,7 @@ const Composer = ({ channel, onSend }) => {
             )}
             {draft.trim() !== '' && (Boolean(fault) || draft.length > COUNTED_FROM) && (
                 <AppText size="small" tone={fault ? 'red' : 'faint'} centred>
-                    {fault} {withThousands([...draft].length)} of {withThousands(MAX_MESSAGE_LENGTH)}
+                    {withThousands([...draft].length)} of {withThousands(MAX_MESSAGE_LENGTH)}. {fault}
                 </AppText>
             )}
             <Row style={styles.composer}>

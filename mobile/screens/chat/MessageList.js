@@ -12,6 +12,14 @@ import MessageSheet from './MessageSheet';
 // Someone reading further up is left in place when a message arrives.
 const HOLD_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
 
+const whyEmpty = ({ upToSeq, oversight }) =>
+    upToSeq > 0
+        ? { title: 'No messages to show', text: 'Earlier ones were blocked, removed or sent before you were added.' }
+        : {
+              title: 'No messages yet',
+              text: oversight ? 'They will appear here as they are sent.' : 'Type below to start.',
+          };
+
 const MessageList = ({ ref, channel, thread: { query, messages, resend, discard } }) => {
     const { time } = useClubScope();
     const [chosen, setChosen] = useState(null);
@@ -20,15 +28,7 @@ const MessageList = ({ ref, channel, thread: { query, messages, resend, discard 
         return (
             <ScrollView contentContainerStyle={styles.content}>
                 <Loaded query={query} skeleton={[56, 84, 56]}>
-                    {() => (
-                        <EmptyState
-                            icon="chatbubbles-outline"
-                            title="No messages yet"
-                            text={
-                                channel.oversight ? 'They will appear here as they are sent.' : 'Type below to start.'
-                            }
-                        />
-                    )}
+                    {() => <EmptyState icon="chatbubbles-outline" {...whyEmpty(channel)} />}
                 </Loaded>
             </ScrollView>
         );

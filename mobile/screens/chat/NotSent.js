@@ -6,13 +6,11 @@ import Column from '../../components/Column';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import Pill from '../../components/Pill';
 import Row from '../../components/Row';
-import { useAnnouncement } from '../../src/hooks/useAnnouncement';
 import { useIsConnected } from '../../src/hooks/useIsConnected';
 
 const NotSent = ({ reason, onResend, onDiscard }) => {
     const isConnected = useIsConnected();
     const [isAsking, setAsking] = useState(false);
-    useAnnouncement(`Message not sent. ${reason ?? ''}`);
 
     return (
         <Column style={styles.note}>

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
 import { emitMessage } from '../api/chat';
 import { takeInMessage } from './chatUpdates';
+import { showToast } from './toast';
 
 /** The messages on their way now. It is not saved, so one that the app was closed on shows as not sent. */
 export const inFlight = createStore(() => ({ ids: [] }));
@@ -21,6 +22,7 @@ export const unsentMessages = ({ socket, queryClient }, queryKey) => {
             note(id, { seq: message.seq });
         } catch (error) {
             note(id, { refusal: error.code === 'offline' ? null : error.message });
+            showToast('Message not sent.', 'It is kept in its conversation.', 'red');
         }
         inFlight.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
     };
