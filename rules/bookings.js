@@ -46,3 +46,6 @@ export const refusalToMove = (booking, status, boat, now) => {
         return refusal('booking_closed', WHERE_IT_STANDS[booking.status]);
     return status === 'out' ? refusalToGoOut(booking, boat, now) : null;
 };
+
+/** Those entries of a diary that stand in the way of another use. */
+export const stillHeld = (entries) => entries.filter((entry) => entry.status !== 'returned');

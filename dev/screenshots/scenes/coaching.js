@@ -1,4 +1,5 @@
 import { inHours } from '../../openClub.js';
+import { carry, drag } from '../../preview/drag.js';
 import { openSession } from '../moves.js';
 
 const planning = (then) => ({
@@ -16,6 +17,15 @@ const onWeeklyOuting = (daysAhead, then) => ({
         const { items } = await demo.people.tom.get(`sessions?from=${inHours(24 * daysAhead)}`);
         const session = items.find(({ title }) => title === 'Saturday outing');
         await openSession(phone, demo, session);
+        await then(phone);
+    },
+});
+
+const building = (which, then) => ({
+    as: 'priya',
+    go: async (phone, demo) => {
+        await openSession(phone, demo, demo.sessions[which]);
+        await phone.tap('Build crews');
         await then(phone);
     },
 });
@@ -46,4 +56,19 @@ export default {
         phone.tap('Cancel this outing').then(() => phone.choose('This and later')),
     ),
     delete: onWeeklyOuting(12, (phone) => phone.tap('Delete this outing')),
+    'no-crews': building('steady', (phone) => phone.see('Choose a boat')),
+    boats: building('steady', (phone) => phone.tap('Choose a boat')),
+    dragging: building('eight', async (phone) => {
+        await phone.tap('Clear');
+        await drag(phone, 'Priya Nair', 'Stroke: empty');
+        for (const name of ['Bow: empty', 'Isla Grant', 'Owen Price', 'Lucy Chen', /^Seat 4/]) await phone.tap(name);
+        await carry(phone, 'Cara Walsh', 'Seat 6: empty');
+    }),
+    crew: building('eight', (phone) => phone.see('Every seat is filled.')),
+    'two-crews': building('full', async (phone) => {
+        await phone.tap('Add another boat');
+        await phone.choose('Grebe');
+        await phone.choose('1. Heron');
+        await phone.tap(/^Stroke/);
+    }),
 };

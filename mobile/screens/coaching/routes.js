@@ -1,3 +1,4 @@
+import CrewBuilderScreen from './CrewBuilderScreen';
 import SessionEditorScreen from './SessionEditorScreen';
 
-export const COACHING_SCREENS = { SessionEditor: SessionEditorScreen };
+export const COACHING_SCREENS = { CrewBuilder: CrewBuilderScreen, SessionEditor: SessionEditorScreen };

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { z } from 'zod';
-import { newBooking } from '../../../rules/bookings';
+import { newBooking, stillHeld } from '../../../rules/bookings';
 import { pickedSpan, spanAsPicked } from '../../../rules/spans';
 import { listed } from '../../../rules/words';
 import ListRow from '../../components/ListRow';
@@ -14,9 +14,14 @@ import { showToast } from '../../src/services/toast';
 import { classInWords, spanInWords } from '../../src/utils/fleetWords';
 import { likelySpan } from '../../src/utils/likelySpan';
 
+const useTaken = (boat, day) => {
+    const { data } = useDayOfBoat(boat.id, day);
+    return data && stillHeld(data);
+};
+
 const TakenTimes = ({ boat, day }) => {
     const { time } = useClubScope();
-    const taken = useDayOfBoat(boat.id, day).data?.filter((entry) => entry.status !== 'returned');
+    const taken = useTaken(boat, day);
     if (!taken) return null;
     if (taken.length === 0) return <ListRow bare icon="checkmark-circle-outline" tone="green" title="Free all day" />;
     const times = taken.map(({ start, end }) => time.span(start, end));
@@ -26,7 +31,8 @@ const TakenTimes = ({ boat, day }) => {
 const BookSheet = ({ boat, day, onBooked, onClose }) => {
     const { time } = useClubScope();
     const book = useBookBoat();
-    const [initialValues] = useState(() => spanAsPicked(time, likelySpan(time, day)));
+    const taken = useTaken(boat, day);
+    const [initialValues] = useState(() => spanAsPicked(time, likelySpan(time, day, taken)));
     const form = useSchemaForm({
         schema: z.preprocess((values) => ({ boatId: boat.id, ...pickedSpan(time, values) }), newBooking),
         initialValues,

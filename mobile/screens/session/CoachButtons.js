@@ -3,11 +3,15 @@ import Button from '../../components/Button';
 import Row from '../../components/Row';
 import { useMay } from '../../src/context/MembershipContext';
 
-const CoachButtons = ({ session }) => {
+// An event may be a regatta.
+const AFLOAT = ['water', 'event'];
+
+const CoachButtons = ({ session, isOver }) => {
     const navigation = useNavigation();
     const edits = useMay('sessions.manage');
+    const builds = useMay('crews.manage') && !isOver && (AFLOAT.includes(session.type) || session.crews?.length > 0);
     const opening = (screen) => () => navigation.navigate(screen, { sessionId: session.id });
-    if (!edits) return null;
+    if (!edits && !builds) return null;
     return (
         <Row>
             {edits && (
@@ -18,6 +22,16 @@ const CoachButtons = ({ session }) => {
                     icon="create-outline"
                     title="Edit"
                     onPress={opening('SessionEditor')}
+                />
+            )}
+            {builds && (
+                <Button
+                    fill
+                    compact
+                    kind="plain"
+                    icon="people-outline"
+                    title="Build crews"
+                    onPress={opening('CrewBuilder')}
                 />
             )}
         </Row>

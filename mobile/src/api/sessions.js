@@ -19,3 +19,6 @@ export const changeSession = (clubId, { id, ...changes }) => client.patch(`/club
 
 export const scrapSession = (clubId, { id, scope }) =>
     client.delete(`/clubs/${clubId}/sessions/${id}`, { params: { scope } });
+
+export const saveLineUp = (clubId, { id, ...lineUp }, options) =>
+    client.post(`/clubs/${clubId}/sessions/${id}/line-up`, lineUp, options);

@@ -1,14 +1,27 @@
+import { useQuery } from '@tanstack/react-query';
 import { bookBoat, moveBooking, readBoats, readBookings, readDiary, saveBoat } from '../api/fleet';
 import { useClubScope } from '../context/MembershipContext';
-import { useClubQuery } from './useClubQuery';
+import { useUnsentReports } from './damage';
+import { clubQuery, useClubQuery } from './useClubQuery';
 import { useSave } from './useSave';
 
 const TOPICS = ['fleet', 'diary'];
 
-export const useBoats = (options) => useClubQuery(['fleet', 'boats'], readBoats, options);
+export const boatsQuery = (clubId) => clubQuery(clubId, ['fleet', 'boats'], readBoats);
+
+/** The fleet as the club knows it, and with the unsafe reports that have yet to leave this phone. */
+export const useBoats = () => {
+    const unsent = useUnsentReports();
+    const isUnsafeHere = ({ id }) => unsent.some(({ body }) => body.boatId === id && body.severity === 'unsafe');
+    const select = (boats) => boats.map((boat) => (isUnsafeHere(boat) ? { ...boat, isReportedUnsafe: true } : boat));
+    return useQuery({ ...boatsQuery(useClubScope().clubId), select });
+};
 
 /** A boat comes from the fleet's list, so each one opens with no signal. */
-export const useBoat = (id) => useBoats({ select: (boats) => boats.find((boat) => boat.id === id) });
+export const useBoat = (id) => {
+    const boats = useBoats();
+    return { ...boats, data: boats.data?.find((boat) => boat.id === id) };
+};
 
 export const useSaveBoat = () => useSave(saveBoat, TOPICS);
 

@@ -8,11 +8,13 @@ import {
     readSessions,
     readSquads,
     readUpcoming,
+    saveLineUp,
     scheduleSession,
     scrapSession,
 } from '../api/sessions';
 import { useClubScope } from '../context/MembershipContext';
 import { listedSession } from '../services/scheduleCache';
+import { boatsQuery } from './fleet';
 import { clubQuery, useClubQuery } from './useClubQuery';
 import { usePreference } from './usePreference';
 import { useSave } from './useSave';
@@ -66,9 +68,11 @@ export const useChangeSession = () => useSave(changeSession, ['session', 'sessio
 
 export const useScrapSession = () => useSave(scrapSession, ['sessions', 'squads', 'diary']);
 
+export const useSaveLineUp = () => useSave(saveLineUp, ['session', 'sessions', 'diary']);
+
 export const useCancelSession = () => useSave(callOffSession, ['session', 'sessions', 'me']);
 
-/** Fetches the coming sessions' details and two months of the calendar, so that they open with no signal. */
+/** Fetches the coming sessions' details, two months of the calendar and the fleet, so that they open with no signal. */
 export const useScheduleKeptOffline = () => {
     const scope = useClubScope();
     const queryClient = useQueryClient();
@@ -80,6 +84,7 @@ export const useScheduleKeptOffline = () => {
         const wanted = [
             ...[0, 1].map((ahead) => monthQuery(scope, time.at().add(ahead, 'months'))),
             ...upcoming.map((session) => sessionQuery(clubId, session.id)),
+            boatsQuery(clubId),
         ];
         // One at a time, which leaves a thin connection free for the member's own taps.
         const fetchInTurn = async () => {
