@@ -23,6 +23,14 @@ export const seatName = (boatClass, seat) => {
 export const occupantsOf = ({ seats, coxId, coxName }) =>
     coxId ? [...seats, { seat: COX, memberId: coxId, name: coxName }] : seats;
 
+export const boatOfCrew = (crew) => ({
+    id: crew.boatId,
+    name: crew.boatName,
+    class: crew.boatClass,
+    status: crew.boatStatus,
+    isReportedUnsafe: crew.isBoatReportedUnsafe,
+});
+
 export const newCrew = z.object({
     sessionId: id,
     boatId: id,

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { pickedSpan } from '../../rules/spans';
 import { useClubScope } from '../src/context/MembershipContext';
 import { bindField } from '../src/hooks/useSchemaForm';
+import { useShare } from '../src/hooks/useShare';
 import { zoneNote } from '../src/utils/sessionWords';
 import AppText from './AppText';
 import Button from './Button';
@@ -11,6 +12,7 @@ import Row from './Row';
 /** A stretch of the club's time, as a form's `day`, `start`, `endDay` and `end`. */
 const SpanFields = ({ form }) => {
     const { time } = useClubScope();
+    const share = useShare();
     const { day, endDay } = form.values;
     const { start, end } = pickedSpan(time, form.values);
     const minutes = time.at(end).diff(start, 'minutes');
@@ -30,15 +32,11 @@ const SpanFields = ({ form }) => {
     return (
         <>
             <Row top wrap>
-                <DateField label="Date" value={day} onChange={moveDay} style={styles.day} />
-                <DateField
-                    label="Start"
-                    mode="time"
-                    {...bindField(form, 'start')}
-                    onChange={moveStart}
-                    style={styles.clock}
-                />
-                <DateField label="End" mode="time" {...bindField(form, 'end')} style={styles.clock} />
+                <DateField label="Date" value={day} onChange={moveDay} style={share(132)} />
+                <Row top style={share(140)}>
+                    <DateField fill label="Start" mode="time" {...bindField(form, 'start')} onChange={moveStart} />
+                    <DateField fill label="End" mode="time" {...bindField(form, 'end')} />
+                </Row>
             </Row>
             {endDay !== day && <DateField label="Last day" earliest={day} {...bindField(form, 'endDay')} />}
             <Row spread style={styles.aside}>
@@ -59,8 +57,6 @@ const SpanFields = ({ form }) => {
 };
 
 const styles = StyleSheet.create({
-    day: { flexGrow: 2, flexBasis: 134 },
-    clock: { flexGrow: 1, flexBasis: 68 },
     aside: { marginTop: -12, marginBottom: -16, paddingLeft: 2, zIndex: 1 },
 });
 

@@ -5,6 +5,7 @@ import { drag } from '../../dev/preview/drag.js';
 import { clubTime, DEFAULT_TIME_ZONE } from '../../rules/clubTime.js';
 import { placesIn, seatName } from '../../rules/crews.js';
 import { openBoathouse } from '../support/boathouse.js';
+import { eventually } from '../support/checks.js';
 import { startJourneys } from '../support/journey.js';
 
 // The server, the club and some phones are each in a zone of their own.
@@ -23,6 +24,13 @@ const planWeekly = async (phone, first, until) => {
     await phone.tap('Repeat weekly', 'switch');
     await phone.pick('Until', until);
 };
+
+const keptOnDisk = ({ page }, pattern) =>
+    eventually(async () => {
+        const { origins } = await page.context().storageState({ indexedDB: true });
+        const records = origins[0].indexedDB.flatMap(({ stores }) => stores.flatMap((store) => store.records));
+        assert.ok(records.some(({ value }) => pattern.test(value)));
+    });
 
 const openWren = async (phone) => {
     await phone.openTab('Fleet');
@@ -99,9 +107,7 @@ test('a coach drags a full 8+, sees a withdrawal meanwhile, and the rower has th
 
     await phone.tap('See line-up');
     await phone.see("You're in seat 3");
-    const isOnDisk = (key) =>
-        Object.keys(localStorage).some((name) => name.includes(key) && localStorage[name].includes('Kingfisher'));
-    for (const key of ['upcoming', session.id]) await phone.page.waitForFunction(isOnDisk, key);
+    await Promise.all([/upcoming.*Kingfisher/, /coxName":"Sam/].map((pattern) => keptOnDisk(phone, pattern)));
     await phone.setSignal(false);
     await phone.restart();
     await phone.see('Seat 3 in Kingfisher');

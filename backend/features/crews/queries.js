@@ -5,6 +5,9 @@ export const listCrews = async (db, sessionId) => {
     const crews = await db.rows(sql`
         SELECT crews.id, session_id, boat_id, boats.name AS boat_name, boats.class AS boat_class,
             boats.status AS boat_status,
+            EXISTS (
+                SELECT FROM damage_reports WHERE boat_id = boats.id AND status <> 'resolved' AND severity = 'unsafe'
+            ) AS is_boat_reported_unsafe,
             (
                 SELECT coalesce(json_agg(
                     json_build_object('seat', seat, 'memberId', member_id, 'name', members.name) ORDER BY seat), '[]')

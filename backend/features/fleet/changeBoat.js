@@ -27,12 +27,13 @@ const takeOffTheWater = async (db, club, boat, sessions) => {
     ]);
 };
 
-/** Saves changes to a locked boat, with all that follows when it stops being available. */
+/** Saves changes to a locked boat, with all that follows when it stops being available, and tells phones. */
 export const alterBoat = async (db, club, before, changes) => {
     const boat = { ...before, ...changes };
     const [sessions] = await Promise.all([listCrewedSessions(db, boat.id), saveBoat(db, boat)]);
     if (boat.status !== before.status && whyUnavailable(boat)) await takeOffTheWater(db, club, boat, sessions);
     announceSessions(db, sessions);
+    announceFleet(db, club.id);
 };
 
 export const addBoat = async ({ db, club, body }) => {
@@ -54,6 +55,5 @@ export const editBoat = async ({ db, club, params, body }) => {
     // An available boat never carries an unsafe report that has taken effect.
     if (changes.status === 'available') await resolveUnsafeReports(db, boat.id);
     await alterBoat(db, club, boat, changes);
-    announceFleet(db, club.id);
     return findBoat(db, club.id, boat.id);
 };

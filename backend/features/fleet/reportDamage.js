@@ -1,5 +1,4 @@
 import { groundsBoat } from '../../../rules/damage.js';
-import { announceFleet } from '../../steps/announceFleet.js';
 import { found } from '../../support/refusal.js';
 import { listHolders } from '../clubs/memberQueries.js';
 import { notify } from '../notices/queries.js';
@@ -14,16 +13,14 @@ const lockReport = async (db, club, id) => {
     return { boat, report: await findReport(db, club.id, id) };
 };
 
-const actOn = async (db, club, boat, report) => {
-    if (groundsBoat(report) && boat.status !== 'retired') await alterBoat(db, club, boat, { status: 'out_of_service' });
-    announceFleet(db, club.id);
-};
+const actOn = (db, club, boat, report) =>
+    alterBoat(db, club, boat, groundsBoat(report) && boat.status !== 'retired' ? { status: 'out_of_service' } : {});
 
 export const reportDamage = async ({ db, club, member, body }) => {
-    found(await lockBoat(db, club.id, body.boatId), 'boat');
-    const { id } = await insertReport(db, member, body);
-    announceFleet(db, club.id);
-    return findReport(db, club.id, id);
+    const boat = found(await lockBoat(db, club.id, body.boatId), 'boat');
+    const report = await findReport(db, club.id, (await insertReport(db, member, body)).id);
+    await actOn(db, club, boat, report);
+    return report;
 };
 
 /** A report keeps its first photo, so an upload that is sent again tells nobody twice. */

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { v4 as newId } from 'uuid';
+import { boatOfCrew } from '../../../rules/crews';
 import { inBoat } from '../../../rules/lineUp';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -28,14 +29,6 @@ import CarriedTag from './CarriedTag';
 import CrewWarnings from './CrewWarnings';
 import SeatingPlan from './SeatingPlan';
 
-// A saved crew describes its own boat, which may be newer than this phone's copy of the fleet.
-const asBoat = ({ boatId, boatName, boatClass, boatStatus }) => ({
-    id: boatId,
-    name: boatName,
-    class: boatClass,
-    status: boatStatus,
-});
-
 const CrewBuilder = ({ session, boats }) => {
     const navigation = useNavigation();
     const { time } = useClubScope();
@@ -45,7 +38,8 @@ const CrewBuilder = ({ session, boats }) => {
     const [needsBoat, setNeedsBoat] = useState(null);
 
     const { crews, setCrews } = draft;
-    const boatOf = ({ boatId }) => [...boats, ...session.crews.map(asBoat)].find(({ id }) => id === boatId);
+    // A saved crew's boat may be newer than this phone's copy of the fleet.
+    const boatOf = ({ boatId }) => [...boats, ...session.crews.map(boatOfCrew)].find(({ id }) => id === boatId);
     const crew = crews.find(({ id }) => id === openId) ?? crews[0];
     const boat = crew && boatOf(crew);
     const seating = useSeating(draft, crew, boat?.class);
@@ -66,7 +60,7 @@ const CrewBuilder = ({ session, boats }) => {
         navigation.goBack();
     };
 
-    const footer = (
+    const footer = (Boolean(crew) || draft.isChanged) && (
         <>
             {crew && <Bank people={draft.unseated} signedUpCount={session.signedUpCount} seating={seating} />}
             <Fault error={save.error} />

@@ -28,7 +28,7 @@ const effectOf = (boat, status) => {
     if (status !== 'available')
         return 'Its bookings are cancelled. Anyone out in it is told, and so are the coaches of its crews.';
     return boat.isReportedUnsafe
-        ? 'It has been reported unsafe. Making it available marks that damage as resolved.'
+        ? 'It has been reported unsafe. Making it available resolves the reports that took it out of service.'
         : null;
 };
 

@@ -10,18 +10,23 @@ import Shell from '../../components/Shell';
 import { GUTTER } from '../../src/theme';
 import { boatPills, classInWords } from '../../src/utils/fleetWords';
 
-const LONG_NAME = 9;
+const LONG_NAME = 8;
 
 const BoatHero = ({ boat, now }) => {
     const isKeptIn = whyKeptIn(boat) !== null;
+    const isLong = boat.name.length >= LONG_NAME;
+    const name = (
+        <AppText size="title" tone="onColour" role="heading" style={isLong && styles.across}>
+            {boat.name}
+        </AppText>
+    );
     return (
         <Hero style={styles.hero}>
             <Buoys tone="onColour" />
+            {isLong && name}
             <Row gap={4} style={styles.lane}>
                 <Column fill>
-                    <AppText size={boat.name.length < LONG_NAME ? 'title' : 'heading'} tone="onColour" role="heading">
-                        {boat.name}
-                    </AppText>
+                    {!isLong && name}
                     <AppText size="label" tone="onColour">
                         {classInWords(boat.class)}
                     </AppText>
@@ -48,6 +53,7 @@ const BoatHero = ({ boat, now }) => {
 const styles = StyleSheet.create({
     hero: { paddingHorizontal: 0, paddingVertical: 6, gap: 10 },
     lane: { paddingLeft: GUTTER, paddingRight: 8 },
+    across: { paddingHorizontal: GUTTER, marginBottom: -10 },
     pills: { marginTop: 8 },
     shell: { width: '52%', maxWidth: 240 },
 });

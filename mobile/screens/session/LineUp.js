@@ -1,6 +1,6 @@
 import { useWindowDimensions, View } from 'react-native';
-import { BOAT_CLASSES, whyUnavailable } from '../../../rules/boats';
-import { COX, occupantsOf, seatName } from '../../../rules/crews';
+import { BOAT_CLASSES, whyKeptIn } from '../../../rules/boats';
+import { boatOfCrew, COX, occupantsOf, seatName } from '../../../rules/crews';
 import { firstName } from '../../../rules/words';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
@@ -12,6 +12,7 @@ import Row from '../../components/Row';
 import Shell from '../../components/Shell';
 import { useClubScope } from '../../src/context/MembershipContext';
 import { themedStyles } from '../../src/theme';
+import { classInWords } from '../../src/utils/fleetWords';
 import { SHELL_WIDTH, shellGeometry } from '../../src/utils/shellGeometry';
 
 const LONG_NAME = 7;
@@ -58,13 +59,13 @@ const Names = ({ places, room }) => {
 };
 
 /** A crew drawn in its boat, each name at the end of its oar. */
-const LineUp = ({ crew }) => {
+const LineUp = ({ crew, isOver }) => {
     const { memberId } = useClubScope();
-    const { boatClass, boatName, boatStatus } = crew;
-    const { name: className, sculling } = BOAT_CLASSES[boatClass];
+    const { boatClass, boatName } = crew;
+    const { sculling } = BOAT_CLASSES[boatClass];
     const { places, pitch } = shellGeometry(boatClass);
     const occupants = occupantsOf(crew);
-    const unavailable = whyUnavailable({ name: boatName, status: boatStatus });
+    const unavailable = !isOver && whyKeptIn(boatOfCrew(crew));
 
     const named = places.map(({ seat, x, oars }) => {
         const occupant = occupants.find((each) => each.seat === seat);
@@ -87,7 +88,7 @@ const LineUp = ({ crew }) => {
                     {boatName}
                     {'  '}
                     <AppText size="small" tone="second">
-                        {className} · {boatClass}
+                        {classInWords(boatClass)}
                     </AppText>
                 </AppText>
                 {mine && (
@@ -102,7 +103,7 @@ const LineUp = ({ crew }) => {
                     />
                 )}
             </Row>
-            {unavailable && <InlineNotice tone="amber" text={`${unavailable} This crew needs another boat.`} />}
+            {unavailable && <InlineNotice tone="red" text={`${unavailable} This crew needs another boat.`} />}
             <Column gap={6}>
                 <Names places={named.filter((place) => place.isAbove)} room={room} />
                 <Lane>

@@ -19,9 +19,9 @@ const PlannedSession = ({ session, isOver }) => {
             <MyAbsence session={session} />
             <SessionFacts session={session} />
             <CoachButtons session={session} isOver={isOver} />
-            {myCrew && <LineUp crew={myCrew} />}
+            {myCrew && <LineUp crew={myCrew} isOver={isOver} />}
             <Attendees session={session} />
-            {session.crews?.map((crew) => crew !== myCrew && <LineUp key={crew.id} crew={crew} />)}
+            {session.crews?.map((crew) => crew !== myCrew && <LineUp key={crew.id} crew={crew} isOver={isOver} />)}
             {session.type === 'water' && session.crews?.length === 0 && !isOver && <NoCrews session={session} />}
             {!isOver && <SessionLinks session={session} />}
             {manages && session.fees && <CoachTools session={session} />}
