@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
-import { useState, useSyncExternalStore } from 'react';
+import { useCallback, useState, useSyncExternalStore } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -17,6 +17,7 @@ const Viewfinder = ({ onChange }) => {
     const [uri, setUri] = useState(null);
     const [hasFailed, setFailed] = useState(false);
 
+    const fail = useCallback(() => setFailed(true), []);
     const take = async () => {
         setFailed(false);
         try {
@@ -24,7 +25,7 @@ const Viewfinder = ({ onChange }) => {
             setUri(await previewOf(path));
             onChange(path);
         } catch {
-            setFailed(true);
+            fail();
         }
     };
     const retake = () => {
@@ -43,7 +44,7 @@ const Viewfinder = ({ onChange }) => {
                     <CameraPreview
                         camera={camera}
                         isActive={isFocused && isInFront}
-                        onError={() => setFailed(true)}
+                        onError={fail}
                         style={StyleSheet.absoluteFill}
                     />
                 )}
