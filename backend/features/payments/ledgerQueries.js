@@ -20,4 +20,11 @@ export const postEntries = async (db, entries) => {
 };
 
 export const listEntries = (db, memberId, page) =>
-    readNewest(db, sql`SELECT * FROM ledger WHERE member_id = ${memberId}`, page);
+    readNewest(
+        db,
+        sql`SELECT *, (
+                SELECT start FROM charges JOIN sessions ON sessions.id = session_id WHERE charges.id = charge_id
+            ) AS session_start
+            FROM ledger WHERE member_id = ${memberId}`,
+        page,
+    );

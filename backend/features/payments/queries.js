@@ -9,7 +9,7 @@ export const todayAt = (club) => sql`(SELECT (now() AT TIME ZONE ${club.timeZone
 
 const chargesOf = (club) => sql`
     SELECT id, seq, club_id, member_id, session_id, kind, description, amount_pence, due_date, method,
-        created_at, updated_at,
+        created_at, updated_at, (SELECT start FROM sessions WHERE id = session_id) AS session_start,
         CASE WHEN status = 'due' AND due_date < ${todayAt(club)} THEN 'overdue' ELSE status END AS status
     FROM charges WHERE club_id = ${club.id}`;
 
@@ -58,6 +58,18 @@ export const raiseCharges = async (db, fields) => {
     ]);
     return charges.map((charge) => charge.id);
 };
+
+/** Locks the club's active members, or those of them in `memberIds`, and raises the same charge for each. */
+export const chargeEach = (db, club, { memberIds, kind, description, amountPence, dueDate }) =>
+    db.rows(sql`
+        WITH payers AS (
+            SELECT id, club_id FROM members
+            WHERE club_id = ${club.id} AND status = 'active' ${when(memberIds, sql`AND id IN (SELECT unnest(${memberIds}::uuid[]))`)}
+            ORDER BY id FOR NO KEY UPDATE
+        )
+        INSERT INTO charges (id, club_id, member_id, kind, description, amount_pence, due_date, status)
+        SELECT gen_random_uuid(), club_id, id, ${kind}, ${description}, ${amountPence}, ${dueDate}, 'due' FROM payers
+        RETURNING id, seq, member_id`);
 
 export const saveChargeStates = (db, charges) =>
     db.rows(sql`

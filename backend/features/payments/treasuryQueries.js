@@ -87,6 +87,3 @@ export const claimReminders = (db, club) =>
             RETURNING member_id AS id
         )
         SELECT * FROM debtors JOIN claimed USING (id)`);
-
-export const listChargeable = async (db, club) =>
-    (await db.rows(sql`SELECT id FROM members WHERE club_id = ${club.id} AND status = 'active'`)).map(({ id }) => id);

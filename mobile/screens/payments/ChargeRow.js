@@ -1,7 +1,7 @@
 import ListRow from '../../components/ListRow';
 import Tap from '../../components/Tap';
 import { useClubScope } from '../../src/context/MembershipContext';
-import { chargeInWords, pillOfCharge } from '../../src/utils/chargeWords';
+import { chargeInWords, pillOfCharge, withSessionDate } from '../../src/utils/chargeWords';
 import Amount from './Amount';
 
 const ChargeRow = ({ charge, onOpen }) => {
@@ -9,7 +9,7 @@ const ChargeRow = ({ charge, onOpen }) => {
     const row = (
         <ListRow
             accessible={!onOpen}
-            title={charge.description}
+            title={withSessionDate(charge.description, charge, time)}
             detail={chargeInWords(charge, time)}
             trailing={<Amount pence={charge.amountPence} pill={pillOfCharge(charge)} />}
         />

@@ -4,7 +4,7 @@ import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import ListRow from '../../components/ListRow';
 import Tap from '../../components/Tap';
-import { CHARGE_PILLS } from '../../src/utils/chargeWords';
+import { pillOfDebt } from '../../src/utils/chargeWords';
 import Amount from '../payments/Amount';
 
 const BalanceRow = ({ balance: { id, name, status, paymentReference, balancePence, owedPence, overduePence } }) => {
@@ -17,7 +17,7 @@ const BalanceRow = ({ balance: { id, name, status, paymentReference, balancePenc
                 detail={status === 'active' ? paymentReference : `${paymentReference} · Past member`}
                 trailing={
                     owedPence > 0 ? (
-                        <Amount pence={owedPence} pill={overduePence > 0 ? CHARGE_PILLS.overdue : CHARGE_PILLS.due} />
+                        <Amount stacked pence={owedPence} pill={pillOfDebt(owedPence, overduePence)} />
                     ) : (
                         <AppText size="small" tone="second">
                             {balancePence > 0 ? `${pounds(balancePence)} credit` : 'Paid up'}

@@ -1,7 +1,7 @@
 import { isTopUp } from '../../../rules/charges';
 import { pounds } from '../../../rules/money';
 
-export const CHARGE_PILLS = {
+const CHARGE_PILLS = {
     due: { label: 'Due', icon: 'time-outline', tone: 'amber' },
     overdue: { label: 'Overdue', icon: 'alert-circle', tone: 'red' },
     paid: { label: 'Paid', icon: 'checkmark-circle', tone: 'green' },
@@ -14,6 +14,15 @@ const HOW_PAID = { card: 'By card', bank: 'By bank', balance: 'From credit' };
 
 export const pillOfCharge = (charge) =>
     isTopUp(charge) && charge.status === 'due' ? WAITING : CHARGE_PILLS[charge.status];
+
+export const pillOfDebt = (owedPence, overduePence) => {
+    if (overduePence === 0) return CHARGE_PILLS.due;
+    return { ...CHARGE_PILLS.overdue, ...(overduePence < owedPence && { label: `${pounds(overduePence)} overdue` }) };
+};
+
+/** A weekly session has the same title every week, so its fee is named with its date. */
+export const withSessionDate = (title, { sessionStart }, time) =>
+    sessionStart ? `${title}, ${time.at(sessionStart).format('D\u00a0MMM')}` : title;
 
 /** When a charge is due, or how and when it was settled. */
 export const chargeInWords = (charge, time) => {
