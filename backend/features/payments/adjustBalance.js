@@ -11,10 +11,12 @@ export const adjustBalance = async (call) => {
     requireFunds(found(holder, 'member'), -entry.amountPence);
 
     await postEntries(db, [entry]);
-    await tellHolder(call, holder, {
-        title: `${pounds(Math.abs(entry.amountPence))} ${entry.amountPence > 0 ? 'added to' : 'taken from'} your credit`,
-        body: entry.note,
-    });
+    if (entry.amountPence < 0) {
+        await tellHolder(call, holder, {
+            title: `${pounds(-entry.amountPence)} taken from your credit`,
+            body: entry.note,
+        });
+    }
     await announceMoney(db, club, [entry]);
     return (await listEntries(db, holder.id, { limit: 1 })).items[0];
 };

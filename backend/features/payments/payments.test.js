@@ -151,6 +151,16 @@ test('undoing a confirmed top-up takes its credit back, unless that has been spe
     assert.deepEqual(await creditAndOwed(), [700, 0]);
 });
 
+test('money in and out goes on the statement with its note, and the member is told of money out', async () => {
+    const { treasurer, rower } = await raiseSubs(server);
+    await treasurer.post('ledger', { memberId: rower.id, amountPence: -200, note: 'Wrong amount' });
+    assert.deepEqual(
+        (await rower.get('ledger')).items.map(({ note }) => note),
+        ['Wrong amount', 'Opening balance'],
+    );
+    assert.deepEqual(await titlesFor(rower, 'payment_update'), ['£2.00 taken from your credit']);
+});
+
 test('a past member’s credit can be paid back under their own name, but never below 0', async () => {
     const { treasurer, rower } = await raiseSubs(server);
     await rower.delete('/me');

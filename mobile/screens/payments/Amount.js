@@ -7,10 +7,10 @@ import Row from '../../components/Row';
 const ROOMY_WIDTH = 375;
 
 /** The end of a row: an amount with its pill beside it, or beneath it where room is short. */
-const Amount = ({ pence, pill, stacked }) => {
+const Amount = ({ pence, pill }) => {
     const { width, fontScale } = useWindowDimensions();
     return (
-        <Row style={(stacked || width / fontScale < ROOMY_WIDTH) && styles.stacked}>
+        <Row style={width / fontScale < ROOMY_WIDTH && styles.stacked}>
             <Pill {...pill} />
             <AppText size="bold">{pounds(pence)}</AppText>
         </Row>

@@ -8,7 +8,7 @@ import LateWithdrawal from './LateWithdrawal';
 const LateWithdrawalsScreen = () => {
     const fees = useLateWithdrawals();
     return (
-        <Screen title="Late withdrawals" scrolls={false} refreshedAt={fees.dataUpdatedAt}>
+        <Screen title="Withdrawals" subtitle="After the start" scrolls={false} refreshedAt={fees.dataUpdatedAt}>
             <QueryList
                 query={fees}
                 header={

@@ -5,7 +5,6 @@ import Avatar from '../../components/Avatar';
 import Button from '../../components/Button';
 import ListRow from '../../components/ListRow';
 import Loaded from '../../components/Loaded';
-import Pill from '../../components/Pill';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import { useUnpaidCharges } from '../../src/hooks/payments';
@@ -25,16 +24,6 @@ const MemberMoneyScreen = ({ navigation, route: { params: holder } }) => {
     const onClose = () => setSheet({});
     const debts = unpaid.data?.filter(isDebt) ?? [];
 
-    const chargeButton = (
-        <Button
-            kind="link"
-            compact
-            icon="add"
-            title="Charge"
-            label={`Charge ${firstName(name)}`}
-            onPress={() => navigation.navigate('NewCharge', { members: [{ id: memberId, name }] })}
-        />
-    );
     return (
         <Screen title="Payments" subtitle={name} refreshedAt={balance.dataUpdatedAt}>
             <Loaded query={balance} skeleton={[64, 122, 118]}>
@@ -44,15 +33,19 @@ const MemberMoneyScreen = ({ navigation, route: { params: holder } }) => {
                             <ListRow
                                 leading={<Avatar name={name} size={40} />}
                                 title={name}
-                                detail={paymentReference}
-                                trailing={
-                                    status === 'active' ? (
-                                        chargeButton
-                                    ) : (
-                                        <Pill icon="exit-outline" label="Past member" />
-                                    )
-                                }
+                                detail={`${status === 'active' ? 'Reference' : 'Past member, reference'} ${paymentReference}`}
                             />
+                            {status === 'active' && (
+                                <Button
+                                    kind="link"
+                                    compact
+                                    icon="add"
+                                    title={`Charge ${firstName(name)}`}
+                                    onPress={() =>
+                                        navigation.navigate('NewCharge', { members: [{ id: memberId, name }] })
+                                    }
+                                />
+                            )}
                         </RowGroup>
                         <CreditAndOwed
                             balancePence={balancePence}

@@ -8,6 +8,11 @@ import RowGroup from '../../components/RowGroup';
 import StatStrip from '../../components/StatStrip';
 import RemindSheet from './RemindSheet';
 
+const sizeToFit = (pence) => {
+    if (pence < 100_000) return 'subheading';
+    return pence < 1_000_000 ? 'bold' : 'label';
+};
+
 const TreasuryOverview = ({ totals }) => {
     const navigation = useNavigation();
     const [remindingCount, setRemindingCount] = useState(0);
@@ -47,7 +52,7 @@ const TreasuryOverview = ({ totals }) => {
     return (
         <>
             <StatStrip
-                size={Math.max(owedPence, creditPence) < 100_000 ? 'subheading' : 'label'}
+                size={sizeToFit(Math.max(owedPence, creditPence))}
                 stats={[
                     { label: 'Owed', value: pounds(owedPence) },
                     { label: 'Overdue', value: pounds(overduePence), tone: overduePence > 0 ? 'red' : 'ink' },

@@ -14,7 +14,8 @@ import { useSave } from './useSave';
 
 // A top-up has no due date, and goes last.
 const dueDateOf = ({ dueDate }) => dueDate ?? 'never';
-const longestDueFirst = (charges) => [...charges].sort((a, b) => dueDateOf(a).localeCompare(dueDateOf(b)));
+const longestDueFirst = (charges) =>
+    [...charges].sort((a, b) => dueDateOf(a).localeCompare(dueDateOf(b)) || a.seq - b.seq);
 
 // These three read the caller's own money unless they are given a member.
 export const useUnpaidCharges = (memberId) =>

@@ -16,6 +16,7 @@ export const pillOfCharge = (charge) =>
     isTopUp(charge) && charge.status === 'due' ? WAITING : CHARGE_PILLS[charge.status];
 
 export const pillOfDebt = (owedPence, overduePence) => {
+    if (owedPence === 0) return { ...CHARGE_PILLS.paid, label: 'Paid up' };
     if (overduePence === 0) return CHARGE_PILLS.due;
     return { ...CHARGE_PILLS.overdue, ...(overduePence < owedPence && { label: `${pounds(overduePence)} overdue` }) };
 };
