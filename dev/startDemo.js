@@ -6,12 +6,9 @@ import { readSettings } from '../backend/settings.js';
 import { importAll } from '../backend/support/importAll.js';
 import { buildPreview } from './preview/build.js';
 import { servePreview } from './preview/serve.js';
+import { startStandIns } from './standIns/startAll.js';
 
 const here = new URL('./', import.meta.url);
-
-// Each standIns/<service>/start.js gives `{settings, link?, stop}`.
-const startStandIns = async () =>
-    Promise.all((await importAll(here, /^standIns\/\w+\/start\.js$/)).map(({ value: start }) => start()));
 
 // Each numbered file in demoClub/ adds to the same `demo`, in order.
 const fillClub = async (demo) => {
@@ -20,7 +17,7 @@ const fillClub = async (demo) => {
 
 const describeForFrame = async ({ people }, standIns) => ({
     login: { email: people.jamie.email, password: people.jamie.password },
-    links: standIns.flatMap((standIn) => standIn.link ?? []),
+    links: standIns.links,
     people: await Promise.all(
         Object.values(people)
             .filter((person) => person.note)
@@ -34,7 +31,7 @@ export const startDemo = async (port) => {
     const built = join(folder, 'preview');
     const standIns = await startStandIns();
     const own = { PORT: 0, DATA_DIR: join(folder, 'data'), LOG_LEVEL: 'warn', REQUESTS_PER_MINUTE: 100_000 };
-    const server = await startServer(readSettings(Object.assign(own, ...standIns.map((standIn) => standIn.settings))));
+    const server = await startServer(readSettings({ ...own, ...standIns.settings }));
 
     const demo = { server };
     await Promise.all([fillClub(demo), buildPreview(built)]);
@@ -42,7 +39,7 @@ export const startDemo = async (port) => {
     const preview = await servePreview(built, server.url, port);
 
     const stop = async () => {
-        for (const part of [preview, server, ...standIns]) await part.stop();
+        for (const part of [preview, server, standIns]) await part.stop();
         await rm(folder, { recursive: true });
     };
     return { ...demo, url: preview.url, stop };

@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { basename, sep } from 'node:path';
 
-/** Imports the modules under `folder` whose path matches, in order of path, as `{name, value}`. */
+/** Imports the modules under `folder` whose path matches, in order of path, as `{path, name, value}`. */
 export const importAll = (folder, pattern = /^[\w-]+\.js$/) =>
     Promise.all(
         readdirSync(folder, { recursive: true })
@@ -9,6 +9,7 @@ export const importAll = (folder, pattern = /^[\w-]+\.js$/) =>
             .filter((path) => pattern.test(path))
             .sort()
             .map(async (path) => ({
+                path,
                 name: basename(path, '.js'),
                 value: (await import(new URL(path, folder))).default,
             })),

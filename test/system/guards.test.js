@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { events, routes } from '../../backend/features/index.js';
-import { importAll } from '../../backend/support/importAll.js';
 import { apiClient } from '../../dev/apiClient.js';
+import { routeName } from '../../dev/everyCall/index.js';
 import { openClub } from '../../dev/openClub.js';
+import { startStandIns } from '../../dev/standIns/startAll.js';
 import { eventually } from '../support/checks.js';
 import { furnishClub, photoForm } from '../support/furnishClub.js';
 import { FOR_ANY_ACCOUNT, FOR_ANY_MEMBER, FOR_ANYONE } from '../support/openRoutes.js';
@@ -12,10 +13,9 @@ import { startTestServer } from '../support/server.js';
 import { connectSocket } from '../support/sockets.js';
 
 // With every service set up, no route can pass by refusing everyone.
-const starters = await importAll(new URL('../../dev/standIns/', import.meta.url), /\/start\.js$/);
-const standIns = await Promise.all(starters.map(({ value: start }) => start()));
-const server = await startTestServer(Object.assign({}, ...standIns.map(({ settings }) => settings)));
-after(() => Promise.all(standIns.map(({ stop }) => stop())));
+const standIns = await startStandIns();
+const server = await startTestServer(standIns.settings);
+after(standIns.stop);
 
 const connect = (person) => connectSocket({ after }, server.url, person);
 const connected = async (person) => ({ ...person, socket: await connect(person) });
@@ -35,7 +35,7 @@ const OUTSIDERS = {
 const sample = (value, name) => value ?? assert.fail(`furnishClub has no record or input that suits ${name}.`);
 
 const asDoor = ({ method, path, query, body }) => {
-    const name = `${method.toUpperCase()} ${path.replace('/clubs/:clubId', '…')}`;
+    const name = routeName({ method, path });
     const needsInput = !FOR_ANY_ACCOUNT.includes(name);
     const inputFor = (schema) => (schema && needsInput ? sample(club.inputFor(schema), name) : undefined);
 
