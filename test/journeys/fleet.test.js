@@ -21,6 +21,7 @@ const planWeekly = async (phone, first, until) => {
     await phone.type('Title', 'Dawn paddle');
     await phone.pick('Date', first);
     await phone.pick('Start', '06:30');
+    await phone.pick('End', '08:00');
     await phone.tap('Repeat weekly', 'switch');
     await phone.pick('Until', until);
 };
