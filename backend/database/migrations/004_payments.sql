@@ -1,8 +1,10 @@
+CREATE UNIQUE INDEX ON members (id, club_id);
+
 CREATE TABLE charges (
     id uuid PRIMARY KEY,
     seq bigserial,
-    club_id uuid NOT NULL REFERENCES clubs,
-    member_id uuid NOT NULL REFERENCES members,
+    club_id uuid NOT NULL,
+    member_id uuid NOT NULL,
     session_id uuid REFERENCES sessions,
     kind text NOT NULL CHECK (kind IN ('sub', 'session', 'event', 'topup')),
     description text NOT NULL,
@@ -14,14 +16,16 @@ CREATE TABLE charges (
     -- A treasurer has looked at the late withdrawal, and the fee stays.
     is_upheld boolean NOT NULL DEFAULT false,
     created_at timestamptz NOT NULL DEFAULT now(),
-    updated_at timestamptz NOT NULL DEFAULT now()
+    updated_at timestamptz NOT NULL DEFAULT now(),
+    FOREIGN KEY (member_id, club_id) REFERENCES members (id, club_id)
 );
 CREATE INDEX ON charges (member_id, seq);
-CREATE INDEX ON charges (session_id, member_id);
+CREATE INDEX ON charges (session_id, member_id) WHERE session_id IS NOT NULL;
 CREATE INDEX debts ON charges (club_id, member_id) INCLUDE (amount_pence, due_date)
     WHERE status = 'due' AND kind <> 'topup';
 CREATE INDEX waiting_top_ups ON charges (club_id, seq) WHERE status = 'due' AND kind = 'topup' AND method IS NULL;
-CREATE UNIQUE INDEX one_live_charge ON charges (session_id, member_id) WHERE status IN ('due', 'paid');
+CREATE UNIQUE INDEX one_live_charge ON charges (session_id, member_id)
+    WHERE session_id IS NOT NULL AND status IN ('due', 'paid');
 CREATE INDEX late_answers ON attendance (member_id) WHERE late;
 
 CREATE TABLE ledger (
