@@ -16,8 +16,10 @@ const BalanceRow = ({ balance: { id, name, status, paymentReference, balancePenc
         <Tap onPress={() => navigation.navigate('MemberMoney', { memberId: id, name })} style={styles.row}>
             <Avatar name={name} size={36} />
             <Column fill gap={2}>
-                <Row spread top>
-                    <AppText size="strong">{name}</AppText>
+                <Row top>
+                    <Column fill>
+                        <AppText size="strong">{name}</AppText>
+                    </Column>
                     {owedPence > 0 && (
                         <AppText size="bold" style={styles.figure}>
                             {pounds(owedPence)}
