@@ -25,6 +25,7 @@ export default [
         settings: { react: { version: '19' }, 'import/ignore': ['node_modules'] },
         linterOptions: { reportUnusedDisableDirectives: 'error' },
         rules: {
+            curly: ['error', 'multi-line'],
             eqeqeq: 'error',
             'max-lines': ['error', 260],
             'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],

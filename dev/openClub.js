@@ -37,8 +37,9 @@ export const openClub = async (
     const addMember = async ({ roles, balancePence, ...person } = {}) => {
         const member = await addApplicant(person);
         await owner.patch(`members/${member.id}`, { status: 'active', roles });
-        if (balancePence)
+        if (balancePence) {
             await owner.post('ledger', { memberId: member.id, amountPence: balancePence, note: 'Opening balance' });
+        }
         return member;
     };
 

@@ -42,8 +42,9 @@ const refusalToGoOut = (booking, boat, now) => {
 
 /** The `{code, message}` that stops a booking moving on to `status`, or null. */
 export const refusalToMove = (booking, status, boat, now) => {
-    if (!NEXT_STATUSES[booking.status].includes(status))
+    if (!NEXT_STATUSES[booking.status].includes(status)) {
         return refusal('booking_closed', WHERE_IT_STANDS[booking.status]);
+    }
     return status === 'out' ? refusalToGoOut(booking, boat, now) : null;
 };
 

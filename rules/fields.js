@@ -45,7 +45,9 @@ export const whole = (min, max) => {
 
 const inLivingYears = [(value) => value >= '1900' && value < '2200', 'Enter a year from 1900 to 2199.'];
 
-export const day = z.iso.date('Enter a real date.').refine(...inLivingYears);
+export const day = z.iso
+    .date({ error: ({ input }) => (input ? 'Enter a real date.' : 'Choose a date.') })
+    .refine(...inLivingYears);
 
 export const instant = z.iso
     .datetime({ offset: true, error: 'Enter a real date and time.' })

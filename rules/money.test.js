@@ -19,8 +19,9 @@ test('amounts are read as people type them', () => {
 });
 
 test('what is ambiguous or no amount is not guessed at', () => {
-    for (const typed of ['', '£', '.', '1.250', '0,500', '5.5.5', '-5', 'five', '1e3', '5 50'])
+    for (const typed of ['', '£', '.', '1.250', '0,500', '5.5.5', '-5', 'five', '1e3', '5 50']) {
         assert.equal(readPence(typed), null, typed);
+    }
 });
 
 test('every printed amount reads back', () => {

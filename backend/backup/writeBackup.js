@@ -40,8 +40,9 @@ export const holdsAClub = async (db) => (await db.query('SELECT FROM clubs LIMIT
 
 /** Writes one moment of the whole database. `file` is replaced only by a finished backup, and never by an empty one. */
 export const writeBackup = async (database, file) => {
-    if (!(await holdsAClub(database)))
+    if (!(await holdsAClub(database))) {
         throw new Error('This database has no club to back up. Check DATA_DIR or DATABASE_URL.');
+    }
     const unfinished = `${file}.unfinished`;
     try {
         await database.transaction((db) =>

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { typed, whole } from '../../rules/fields.js';
+import { anyText, id, instant, typed, whole } from '../../rules/fields.js';
 import { sql, when } from './sql.js';
 
 const USUAL_PAGE = 100;
@@ -32,5 +32,28 @@ export const readPage = async (db, statement, { limit }, positionOf = (row) => r
 /** A page, newest first, of a statement that ends in a WHERE clause and has one `seq` column. */
 export const readNewest = (db, statement, page) =>
     readPage(db, sql`${statement} ${when(page.cursor, sql`AND seq < ${page.cursor}`)} ORDER BY seq DESC`, page);
+
+export const BY_NAME = z.tuple([anyText(80), id]);
+
+/** A page, in order of name, of a statement that ends in a WHERE clause. Its cursor is `BY_NAME`. */
+export const readByName = (db, statement, { cursor, limit }) =>
+    readPage(
+        db,
+        sql`${statement} ${when(cursor, sql`AND (lower(name), id) > (lower(${cursor?.[0]}), ${cursor?.[1]})`)}
+            ORDER BY lower(name), id`,
+        { limit },
+        (row) => [row.name, row.id],
+    );
+
+export const BY_START = z.tuple([instant, id]);
+
+/** The same, in order of start. Its cursor is `BY_START`. */
+export const readByStart = (db, statement, { cursor, limit }) =>
+    readPage(
+        db,
+        sql`${statement} ${when(cursor, sql`AND (start, id) > (${cursor?.[0]}, ${cursor?.[1]})`)} ORDER BY start, id`,
+        { limit },
+        (row) => [row.start, row.id],
+    );
 
 export const wholeList = (items) => ({ items, next: null });

@@ -3,6 +3,8 @@ import { snakeCase } from '../support/casing.js';
 
 export { sql };
 
+const column = (field) => raw(`"${snakeCase(field)}"`);
+
 export const when = (condition, fragment) => (condition ? fragment : empty);
 
 /**
@@ -12,9 +14,8 @@ export const when = (condition, fragment) => (condition ? fragment : empty);
 export const given = (rows, types) => {
     const fields = Object.keys(types);
     const arrays = fields.map((field) => sql`${rows.map((row) => row[field] ?? null)}::${raw(types[field])}[]`);
-    return sql`unnest(${join(arrays)}) WITH ORDINALITY AS given(${raw(fields.map(snakeCase).join())}, position)`;
+    return sql`unnest(${join(arrays)}) WITH ORDINALITY AS given(${join(fields.map(column))}, position)`;
 };
 
 /** `column = value` for each of the named fields of a record. */
-export const assignments = (record, fields) =>
-    join(fields.map((field) => sql`${raw(`"${snakeCase(field)}"`)} = ${record[field]}`));
+export const assignments = (record, fields) => join(fields.map((field) => sql`${column(field)} = ${record[field]}`));

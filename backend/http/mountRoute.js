@@ -43,6 +43,7 @@ export const mountRoute = (app, route, services, callers) => {
     const run = method === 'get' || route.ownsTransaction ? handle : handleInTransaction;
 
     app[method](path, async (request, response) => {
+        if (access === 'public') await callers.paceVisitor(request.ip);
         const account = access === 'public' ? null : await callers.identify(bearerToken(request));
         const params = readParams(request.params);
         const membership = inClub ? await callers.admit(account, params.clubId, access) : null;

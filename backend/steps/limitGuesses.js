@@ -1,6 +1,6 @@
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 import { counted } from '../../rules/words.js';
-import { findClubByCode } from '../features/accounts/clubQueries.js';
+import { findClubByCode } from '../features/clubs/queries.js';
 import { Refusal } from '../support/refusal.js';
 import { digest } from '../support/secrets.js';
 

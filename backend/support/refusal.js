@@ -26,6 +26,8 @@ export class Refusal extends Error {
 
 export const invalid = (fields) => new Refusal('invalid', Object.values(fields).at(-1), { fields });
 
+export const signedOut = () => new Refusal('signed_out', 'Sign in to carry on.');
+
 export const notAllowed = (message = 'Your role in the club does not allow this.') =>
     new Refusal('not_allowed', message);
 

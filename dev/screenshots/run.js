@@ -1,51 +1,43 @@
-// Pictures every scene in scenes/ into screenshots/. Words on the command line choose scenes by part of their name.
-import { parseArgs } from 'node:util';
+// Pictures every scene in scenes/ into screenshots/, and checks each with axe-core.
+// Words on the command line choose scenes by part of their name.
+import { availableParallelism } from 'node:os';
 import { importAll } from '../../backend/support/importAll.js';
 import { launchBrowser, openPhone } from '../preview/phone.js';
 import { startDemo } from '../startDemo.js';
+import { picture } from './picture.js';
 
-const SIZES = [
-    { width: 390, height: 790 },
-    { width: 320, height: 600 },
-];
-const SETTLE_MS = 250;
-
-const { positionals: wanted } = parseArgs({ allowPositionals: true });
+const wanted = process.argv.slice(2);
 
 // A scene is `{as, go}`: the demo person whose phone it is, and the moves that reach the picture.
-const scenes = (await importAll(new URL('scenes/', import.meta.url)))
-    .flatMap(({ name: area, value }) =>
-        Object.entries(value).map(([name, scene]) => ({ name: `${area}-${name}`, ...scene })),
+const areas = (await importAll(new URL('scenes/', import.meta.url)))
+    .map(({ name: area, value }) =>
+        Object.entries(value)
+            .map(([name, scene]) => ({ name: `${area}-${name}`, ...scene }))
+            .filter(({ name }) => wanted.length === 0 || wanted.some((part) => name.includes(part))),
     )
-    .filter(({ name }) => wanted.length === 0 || wanted.some((part) => name.includes(part)));
+    .filter((scenes) => scenes.length > 0);
 
-const [demo, browser] = await Promise.all([startDemo(), launchBrowser()]);
+const browser = await launchBrowser();
 
-const picture = async ({ name, go }, phone) => {
-    await go(phone, demo);
-    for (const size of SIZES) {
-        await phone.page.setViewportSize(size);
-        for (const colorScheme of ['light', 'dark']) {
-            await phone.page.emulateMedia({ colorScheme });
-            await phone.page.waitForTimeout(SETTLE_MS);
-            await phone.page.screenshot({ path: `screenshots/${name}-${size.width}-${colorScheme}.png` });
-        }
+// Each area has a demo club of its own, so that what its scenes do shows in no other's.
+const pictureArea = async (scenes) => {
+    const demo = await startDemo();
+    for (const { name, as, go } of scenes) {
+        const phone = await openPhone(browser, demo.url, { person: demo.people[as], deviceScaleFactor: 1.5 });
+        const faults = await Promise.resolve(go(phone, demo))
+            .then(() => picture(phone, name))
+            .catch((error) => [error.message]);
+        faults.push(...phone.crashes);
+        console.log([name, ...new Set(faults)].join('\n    '));
+        if (faults.length > 0) process.exitCode = 1;
+        await phone.close();
     }
-    if (phone.crashes.length > 0) throw new Error('The app threw an error.');
+    await demo.stop();
 };
 
-for (const scene of scenes) {
-    const phone = await openPhone(browser, demo.url, { person: demo.people[scene.as], deviceScaleFactor: 2 });
-    try {
-        await picture(scene, phone);
-        console.log(scene.name);
-    } catch (error) {
-        await phone.page.screenshot({ path: `screenshots/${scene.name}-failed.png` });
-        console.error(`${scene.name} failed: ${error.message}`, ...phone.crashes);
-        process.exitCode = 1;
-    }
-    await phone.close();
-}
-
+const queue = areas.sort((a, b) => b.length - a.length).values();
+const work = async () => {
+    for (const scenes of queue) await pictureArea(scenes);
+};
+await Promise.all(Array.from({ length: availableParallelism() }, work));
 await browser.close();
-await demo.stop();

@@ -3,6 +3,11 @@ import { radius, tint, useColours } from '../src/theme';
 import AppText from './AppText';
 
 const TONES = ['green', 'blue', 'second', 'amber'];
+const LETTER_SIZES = [
+    [44, 'tiny'],
+    [60, 'subheading'],
+    [Infinity, 'title'],
+];
 
 const monogram = (name) => {
     const [first, ...rest] = name.trim().split(/\s+/);
@@ -20,7 +25,7 @@ const Avatar = ({ name, isMe, size = 32 }) => {
     return (
         <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor }]}>
             <AppText
-                size={size > 44 ? 'subheading' : 'tiny'}
+                size={LETTER_SIZES.find(([upTo]) => size <= upTo)[1]}
                 tone={isMe ? 'onColour' : toneOf(name)}
                 allowFontScaling={false}
                 style={styles.letters}

@@ -9,7 +9,7 @@ import Tap from './Tap';
 const Chips = ({ label, options, value, onChange, wrap }) => {
     const styles = useStyles();
     const chips = (
-        <Row role="radiogroup" aria-label={label} wrap={wrap} style={wrap ? styles.wrapped : styles.inLine}>
+        <Row role="radiogroup" aria-label={label} wrap={wrap} rowGap={0} style={wrap ? styles.wrapped : styles.inLine}>
             {options.map((option) => {
                 const isChosen = option.value === value;
                 return (
@@ -47,7 +47,7 @@ const Chips = ({ label, options, value, onChange, wrap }) => {
 const useStyles = themedStyles((colours) => ({
     scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER, marginVertical: -4 },
     inLine: { paddingHorizontal: GUTTER },
-    wrapped: { rowGap: 0, marginVertical: -4 },
+    wrapped: { marginVertical: -4 },
     chip: {
         minHeight: 36,
         paddingHorizontal: 14,

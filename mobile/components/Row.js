@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 /** Children side by side. `spread` pushes them to the ends, and `top` lines up their tops. */
-const Row = ({ gap = 8, spread, top, wrap, fill, style, ...props }) => (
+const Row = ({ gap = 8, rowGap = gap, spread, top, wrap, fill, style, ...props }) => (
     <View
         style={[
             styles.row,
-            { gap },
+            { columnGap: gap, rowGap },
             spread && styles.spread,
             top && styles.top,
             wrap && styles.wrap,

@@ -1,4 +1,7 @@
 import { useClub } from '../src/hooks/club';
+import { useErgBests, useErgResults } from '../src/hooks/erg';
+import { useBoats } from '../src/hooks/fleet';
+import { useLogbook } from '../src/hooks/logbook';
 import { useScheduleKeptOffline } from '../src/hooks/sessions';
 import ClubTabs from './ClubTabs';
 import { OVER_TABS } from './routes';
@@ -10,6 +13,10 @@ const SCREENS = { Tabs: ClubTabs, ...OVER_TABS };
 const KeptOffline = () => {
     useScheduleKeptOffline();
     useClub();
+    useErgResults();
+    useErgBests();
+    useLogbook();
+    useBoats();
     return null;
 };
 

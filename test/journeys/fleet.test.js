@@ -91,8 +91,9 @@ test('a coach drags a full 8+, sees a withdrawal meanwhile, and the rower has th
     await coach.tap('Choose a boat');
     await coach.see(/^Booked by Zoe Marsh/);
     await coach.choose('Kingfisher');
-    for (const [index, seat] of placesIn('8+').entries())
+    for (const [index, seat] of placesIn('8+').entries()) {
         await drag(coach, crew[index].name, `${seatName('8+', seat)}: empty`);
+    }
     await coach.see('1 person is left without a seat.');
 
     await zoe.answer(session, 'withdrawn');

@@ -1,8 +1,8 @@
-import { io } from 'socket.io-client';
+import { socketOf } from '../../dev/chatClient.js';
 
 /** Connects as `person` until the test ends. `heard(event)` gives that event's payloads so far. */
-export const connectSocket = async (context, url, { token }) => {
-    const socket = io(url, { auth: { token }, transports: ['websocket'], reconnection: false, forceNew: true });
+export const connectSocket = async (context, url, person) => {
+    const socket = socketOf(url, person);
     context.after(() => socket.close());
     const received = [];
     socket.onAny((event, payload) => received.push({ event, payload }));

@@ -58,12 +58,13 @@ describe('accounts across two server processes', { skip: !onPostgres && 'needs P
         const [{ club, owner, session }, other] = [await planOuting(server), await openClub(server)];
         for (let round = 0; round < ROUNDS; round++) {
             const rower = await club.addMember({ balancePence: 500 });
-            const [deletion] = await Promise.all([
+            const [deletion, ...others] = await Promise.all([
                 via(round, rower).delete('/me'),
                 via(1, rower).post(`/sessions/${session.id}/attendance`, { state: 'signed_up' }, { key: randomUUID() }),
                 via(1, rower).post('/clubs/join', { code: other.joinCode, birthDate: '1990-05-17' }),
             ]);
             assert.equal(deletion.status, 204);
+            assert.ok(others.every(({ status }) => status < 500));
         }
         assert.equal((await owner.get(`sessions/${session.id}`)).signedUpCount, 0);
         assert.deepEqual((await other.owner.get('members?status=pending')).items, []);

@@ -84,8 +84,9 @@ test('an odd value in any field of any route or event gets a success or a messag
             for (const value of [...someOf(refused, 1, seed++), ...someOf(letThrough, LET_THROUGH_A_FIELD, seed++)]) {
                 const { status, body } = await send(withValue(sample, path, value));
                 const hasWords = status < 400 || /\w/.test(body.message ?? '') || String(body).includes('<h1>');
-                if (status >= 500 || !hasWords)
+                if (status >= 500 || !hasWords) {
                     faults.push(`${name} ${path.join('.')} = ${JSON.stringify(value).slice(0, 60)}: ${status}`);
+                }
                 if (status < 300 && !isRead) sample = await prepare();
             }
         }

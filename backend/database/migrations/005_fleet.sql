@@ -8,7 +8,7 @@ CREATE TABLE boats (
     status text NOT NULL DEFAULT 'available' CHECK (status IN ('available', 'damaged', 'out_of_service', 'retired')),
     bookable boolean NOT NULL
 );
-CREATE INDEX ON boats (club_id);
+CREATE INDEX ON boats (club_id, lower(name), id);
 
 -- One diary for crews and bookings. A row has the id of the crew or booking that holds the boat.
 CREATE TABLE boat_uses (

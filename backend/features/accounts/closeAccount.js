@@ -1,8 +1,8 @@
 import { lockKeysOf } from '../../http/idempotency.js';
 import { closeSockets, rooms } from '../../live/announce.js';
 import { removeMember } from '../../steps/removeMember.js';
-import { listMemberships } from '../clubs/memberQueries.js';
-import { forgetMembers, lockClubsOf } from './clubQueries.js';
+import { forgetMembers, listMemberships } from '../clubs/memberQueries.js';
+import { lockClubsOf } from '../clubs/queries.js';
 import { REVOKE_APPLE } from './jobs.js';
 import { eraseAccount, lockAccountToErase } from './queries.js';
 

@@ -159,8 +159,9 @@ const play = async (script) => {
         },
     };
     for (const move of script) {
-        if (await acts[move.kind]({ ...move, session: sessions[move.session], member: members[move.member] }))
+        if (await acts[move.kind]({ ...move, session: sessions[move.session], member: members[move.member] })) {
             accepted.add(move.kind);
+        }
         assert.deepEqual(await accountedFor(club), receivedPence, `after ${move.kind}`);
     }
     await assertBooksBalance(server.db);

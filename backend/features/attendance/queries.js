@@ -1,3 +1,4 @@
+import { readByName } from '../../database/paging.js';
 import { given, sql } from '../../database/sql.js';
 
 /** Each session's count of sign-ups and of those who can't make it. */
@@ -68,5 +69,5 @@ const unanswered = (session) => sql`
 
 export const countUnanswered = async (db, session) => (await db.row(sql`SELECT count(*) ${unanswered(session)}`)).count;
 
-export const listUnanswered = (db, session) =>
-    db.rows(sql`SELECT id AS member_id, name ${unanswered(session)} ORDER BY lower(name), id`);
+export const listUnanswered = (db, session, page) =>
+    readByName(db, sql`SELECT id, id AS member_id, name ${unanswered(session)}`, page);

@@ -1,5 +1,5 @@
 import { answerRequest } from '../../../rules/answering.js';
-import { wholeList } from '../../database/paging.js';
+import { BY_NAME, pagedQuery } from '../../database/paging.js';
 import { found } from '../../support/refusal.js';
 import { viewSessions } from '../sessions/viewQueries.js';
 import { answerSession } from './answerSession.js';
@@ -18,9 +18,10 @@ export default [
         method: 'get',
         path: '/clubs/:clubId/sessions/:id/unanswered',
         access: 'sessions.manage',
-        handle: async ({ db, member, params }) => {
+        query: pagedQuery({}, BY_NAME),
+        handle: async ({ db, member, params, query }) => {
             const [session] = await viewSessions(db, member, [params.id]);
-            return wholeList(await listUnanswered(db, found(session, 'session')));
+            return listUnanswered(db, found(session, 'session'), query);
         },
     },
 ];

@@ -167,8 +167,9 @@ test('a message is pushed to its readers, but not to its author, a blocker or so
     const { owner, coach, jamie, isla } = await gatherClub(context, server, 'coach', 'jamie', 'isla');
     const pushed = [];
     pushes.on('push', (push) => pushed.push(push));
-    for (const member of [owner, coach, jamie, isla])
+    for (const member of [owner, coach, jamie, isla]) {
         await member.put('/me/push-token', { pushToken: member.id, platform: 'ios' });
+    }
     await coach.put('/me/notice-settings', { topic: 'messages', muted: true });
     await block(jamie, owner);
 

@@ -1,6 +1,6 @@
 import { clubTime } from '../../../rules/clubTime.js';
-import { readPage } from '../../database/paging.js';
-import { sql, when } from '../../database/sql.js';
+import { readByName } from '../../database/paging.js';
+import { sql } from '../../database/sql.js';
 
 /**
  * A subquery of who is in each conversation now. It follows the members table, so approving or removing someone
@@ -22,15 +22,12 @@ export const listParticipants = (db, channelId, timeZone) =>
     db.rows(sql`
         SELECT id, name, ${isJuniorIn(timeZone)} AS is_junior FROM ${PARTICIPANTS} WHERE channel_id = ${channelId}`);
 
-export const pageParticipants = (db, channelId, timeZone, { cursor, limit }) =>
-    readPage(
+export const pageParticipants = (db, channelId, timeZone, page) =>
+    readByName(
         db,
         sql`SELECT id, name, roles, ${isJuniorIn(timeZone)} AS is_junior FROM ${PARTICIPANTS}
-            WHERE channel_id = ${channelId}
-            ${when(cursor, sql`AND (lower(name), id) > (SELECT lower(name), id FROM members WHERE id = ${cursor})`)}
-            ORDER BY lower(name), id`,
-        { limit },
-        (person) => person.id,
+            WHERE channel_id = ${channelId}`,
+        page,
     );
 
 export const countActive = (db, clubId, ids) =>

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { channelChanges, newChannel, reportOutcome, reportStatus } from '../../../rules/chat.js';
 import { id, instant, oneOf, whole } from '../../../rules/fields.js';
-import { pagedQuery, wholeList } from '../../database/paging.js';
+import { BY_NAME, pagedQuery, wholeList } from '../../database/paging.js';
 import { changeChannel, leaveChannel, openChannel } from './arrangeChannel.js';
 import { listBlocked } from './blockQueries.js';
 import { describeChannel, listChannelMembers, listChannels, markThreadRead, readThread } from './readChannels.js';
@@ -40,7 +40,7 @@ export default [
         method: 'get',
         path: `${CHANNELS}/:id/members`,
         access: 'member',
-        query: pagedQuery({}, id),
+        query: pagedQuery({}, BY_NAME),
         handle: listChannelMembers,
     },
     {

@@ -1,6 +1,6 @@
 import { clubTime } from '../../../rules/clubTime.js';
 import { may, roleHolds, ROLES, standingOf } from '../../../rules/permissions.js';
-import { readPage } from '../../database/paging.js';
+import { readByName } from '../../database/paging.js';
 import { assignments, given, sql, when } from '../../database/sql.js';
 
 const OVERRIDES = sql`(SELECT coalesce(json_agg(permissions), '[]') FROM permissions WHERE club_id = clubs.id)`;
@@ -12,7 +12,9 @@ const MEMBERSHIPS = sql`
         ${OVERRIDES} AS overrides
     FROM members JOIN clubs ON clubs.id = members.club_id`;
 
-const COLUMNS = sql`*, (SELECT email FROM users WHERE id = user_id)`;
+const COLUMNS = sql`
+    *, (SELECT email FROM users WHERE id = user_id),
+    ARRAY(SELECT blocked_id FROM blocks WHERE member_id = members.id) AS blocked_ids`;
 
 const withStanding = ({ overrides, ...member }) => ({
     ...member,
@@ -68,17 +70,14 @@ export const membersBehind = (askers) => sql`
     ) AS member_id
     FROM ${given(askers, { userId: 'uuid', sessionId: 'uuid' })} OFFSET 0`;
 
-export const listMembers = (db, clubId, { status, role, search, cursor, limit }) =>
-    readPage(
+export const listMembers = (db, clubId, { status, role, search, ...page }) =>
+    readByName(
         db,
         sql`SELECT ${COLUMNS} FROM members WHERE club_id = ${clubId}
             ${status ? sql`AND status = ${status}` : sql`AND status <> 'removed'`}
             ${when(role, role === 'any' ? sql`AND cardinality(roles) > 1` : sql`AND ${role} = ANY(roles)`)}
-            ${when(search, sql`AND strpos(lower(name), lower(${search})) > 0`)}
-            ${when(cursor, sql`AND (lower(name), id) > (lower(${cursor?.[0]}), ${cursor?.[1]})`)}
-            ORDER BY lower(name), id`,
-        { limit },
-        (member) => [member.name, member.id],
+            ${when(search, sql`AND strpos(lower(name), lower(${search})) > 0`)}`,
+        page,
     );
 
 export const listActiveIds = async (db, clubId) => {
@@ -100,10 +99,15 @@ export const enrolMember = (db, { clubId, userId, name, birthDate, status, roles
     db.row(sql`
         INSERT INTO members (club_id, user_id, name, birth_date, status, roles, payment_reference)
         VALUES (${clubId}, ${userId}, ${name}, ${birthDate}, ${status}, ${roles}, ${paymentReference})
-        ON CONFLICT (user_id, club_id) DO UPDATE SET status = excluded.status, roles = excluded.roles, joined_at = now()
+        ON CONFLICT (user_id, club_id) DO UPDATE SET status = excluded.status, roles = excluded.roles,
+            joined_at = CASE WHEN members.status = 'active' THEN members.joined_at ELSE now() END
         RETURNING *`);
 
 export const saveMember = (db, member) =>
     db.row(sql`
         UPDATE members SET ${assignments(member, ['status', 'roles', 'birthDate'])}
         WHERE id = ${member.id} RETURNING ${COLUMNS}`);
+
+export const forgetMembers = (db, userId) =>
+    db.rows(sql`
+        UPDATE members SET kept_name = name, name = 'Former member', birth_date = NULL WHERE user_id = ${userId}`);

@@ -37,12 +37,19 @@ export const saveClub = (db, club) =>
 export const renewJoinCode = (db, id) => db.rows(sql`UPDATE clubs SET join_code = ${randomCode(8)} WHERE id = ${id}`);
 
 /** The club that a joining code or a live owner code opens. */
-export const lockClubByCode = (db, code) =>
-    db.row(sql`
-        SELECT * FROM clubs
-        WHERE join_code = ${code}
-            OR id = (SELECT club_id FROM owner_codes WHERE hash = ${digest(code)} AND expires_at > now())
-        FOR NO KEY UPDATE`);
+const openedBy = (code) => sql`
+    SELECT * FROM clubs
+    WHERE join_code = ${code} OR id = (SELECT club_id FROM owner_codes WHERE hash = ${digest(code)} AND expires_at > now())`;
+
+export const findClubByCode = (db, code) => db.row(openedBy(code));
+
+export const lockClubByCode = (db, code) => db.row(sql`${openedBy(code)} FOR NO KEY UPDATE`);
+
+/** Locks every club that an account is in, has asked to join or has left. */
+export const lockClubsOf = (db, userId) =>
+    db.rows(sql`
+        SELECT id FROM clubs WHERE id IN (SELECT club_id FROM members WHERE user_id = ${userId})
+        ORDER BY id FOR NO KEY UPDATE`);
 
 export const issueOwnerCode = async (db, clubId) => {
     const code = randomCode(12);

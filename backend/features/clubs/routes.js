@@ -1,9 +1,8 @@
-import { z } from 'zod';
 import { clubChanges, joining, memberChanges, permissionChange } from '../../../rules/clubs.js';
 import { clubTime } from '../../../rules/clubTime.js';
-import { anyText, id, oneOf, optionalText } from '../../../rules/fields.js';
+import { oneOf, optionalText } from '../../../rules/fields.js';
 import { ROLES } from '../../../rules/permissions.js';
-import { pagedQuery } from '../../database/paging.js';
+import { BY_NAME, pagedQuery } from '../../database/paging.js';
 import { limitJoinGuesses } from '../../steps/limitGuesses.js';
 import { changeClub, changePermission, replaceJoinCode } from './changeClub.js';
 import { changeMember } from './changeMember.js';
@@ -57,7 +56,7 @@ export default [
                 status: oneOf(['active', 'pending']).optional(),
                 role: oneOf([...ROLES, 'any']).optional(),
             },
-            z.tuple([anyText(80), id]),
+            BY_NAME,
         ),
         handle: describeMembers,
     },

@@ -31,8 +31,9 @@ const requireSeatable = async (db, session, memberIds) => {
     if (!memberIds.every((id) => coming.has(id))) {
         throw new Refusal('not_signed_up', 'Only members who are signed up can be seated.');
     }
-    if (hasRepeats(memberIds))
+    if (hasRepeats(memberIds)) {
         throw new Refusal('already_seated', 'Someone in this crew already has a seat in this session.');
+    }
 };
 
 const placesByMember = (crews) =>
@@ -76,8 +77,9 @@ export const arrangeCrews = async ({ db, club }, { session, crews: before }, { c
     await reserveBoats(db, club, boats, wanted);
     await saveCrews(db, session.id, wanted);
     const after = await listCrews(db, session.id);
-    if (session.status === 'scheduled')
+    if (session.status === 'scheduled') {
         await notify(db, noticesOfMoves(session, placesByMember(before), placesByMember(after)));
+    }
     announceSessions(db, [session]);
     return after;
 };

@@ -148,8 +148,9 @@ describe('the globe', () => {
         const club = await openClub(server);
         await club.owner.post('challenge', { routeId: 'atlantic' });
         await club.owner.post('erg-results', steadyRow(1000));
-        for (const distanceM of [5000, 8000, 5000])
+        for (const distanceM of [5000, 8000, 5000]) {
             await (await club.addMember()).post('erg-results', steadyRow(distanceM));
+        }
         const first = await club.owner.get('challenge/leaderboard?limit=2');
         const second = await club.owner.get(`challenge/leaderboard?cursor=${first.next}`);
         assert.deepEqual(

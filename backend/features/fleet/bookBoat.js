@@ -32,8 +32,9 @@ export const bookBoat = async ({ db, club, member, body }) => {
 export const moveBooking = async ({ db, club, member, params: { id }, body: { status } }) => {
     const { boatId, memberId } = found(await findBooking(db, club.id, id), 'booking');
     const isOwn = memberId === member.id;
-    if (!isOwn && !may(member, 'fleet.manage'))
+    if (!isOwn && !may(member, 'fleet.manage')) {
         throw notAllowed('Only its member or a fleet manager changes a booking.');
+    }
     const boat = await lockBoat(db, club.id, boatId);
     const booking = await lockBooking(db, id);
     if (booking.status === status) return booking;
@@ -41,8 +42,9 @@ export const moveBooking = async ({ db, club, member, params: { id }, body: { st
 
     await markBookings(db, [id], status);
     if (status !== 'out') await freeUses(db, [id]);
-    if (status === 'cancelled' && !isOwn)
+    if (status === 'cancelled' && !isOwn) {
         await notify(db, [cancellationNotice(club, booking, `${member.name} cancelled it.`)]);
+    }
     announceFleet(db, club.id);
     return findBooking(db, club.id, id);
 };

@@ -1,4 +1,4 @@
-import { readPage } from '../../database/paging.js';
+import { readByStart } from '../../database/paging.js';
 import { sql, when } from '../../database/sql.js';
 
 const BOOKINGS = sql`
@@ -11,17 +11,14 @@ const IS_CURRENT = sql`(status = 'out' OR status = 'booked' AND "end" > now())`;
 
 export const findBooking = (db, clubId, id) => db.row(sql`${BOOKINGS} WHERE club_id = ${clubId} AND id = ${id}`);
 
-export const listBookings = (db, clubId, { boatId, memberId, current, cursor, limit }) =>
-    readPage(
+export const listBookings = (db, clubId, { boatId, memberId, current, ...page }) =>
+    readByStart(
         db,
         sql`${BOOKINGS} WHERE club_id = ${clubId}
             ${when(boatId, sql`AND boat_id = ${boatId}`)}
             ${when(memberId, sql`AND member_id = ${memberId}`)}
-            ${when(current, sql`AND ${IS_CURRENT}`)}
-            ${when(cursor, sql`AND (start, id) > (${cursor?.[0]}, ${cursor?.[1]})`)}
-            ORDER BY start, id`,
-        { limit },
-        (booking) => [booking.start, booking.id],
+            ${when(current, sql`AND ${IS_CURRENT}`)}`,
+        page,
     );
 
 // A booking changes under its boat's lock or under its member's, so its own row is locked too, after either.

@@ -1,25 +1,21 @@
 // A use is `{id, boatId, start, end}`, where the id is that of its crew or booking.
 import { MAX_BOOKING_DAYS } from '../../../rules/bookings.js';
-import { readPage } from '../../database/paging.js';
+import { readByStart } from '../../database/paging.js';
 import { given, sql, when } from '../../database/sql.js';
 
-const asRows = (uses) =>
-    given(
-        uses.map(({ end, ...use }) => ({ ...use, finish: end })),
-        { id: 'uuid', boatId: 'uuid', start: 'timestamptz', finish: 'timestamptz' },
-    );
+const asRows = (uses) => given(uses, { id: 'uuid', boatId: 'uuid', start: 'timestamptz', end: 'timestamptz' });
 
 /** The uses already in the diary that overlap any of `uses`, earliest first. */
 export const listClashes = (db, uses) =>
     db.rows(sql`
         SELECT taken.id, taken.boat_id, lower(during) AS start, upper(during) AS "end"
         FROM ${asRows(uses)}
-        JOIN boat_uses taken ON taken.boat_id = given.boat_id AND during && tstzrange(given.start, given.finish)
+        JOIN boat_uses taken ON taken.boat_id = given.boat_id AND during && tstzrange(given.start, given.end)
         ORDER BY lower(during)`);
 
 export const insertUses = (db, uses) =>
     db.rows(sql`
-        INSERT INTO boat_uses (id, boat_id, during) SELECT id, boat_id, tstzrange(start, finish) FROM ${asRows(uses)}`);
+        INSERT INTO boat_uses (id, boat_id, during) SELECT id, boat_id, tstzrange(start, "end") FROM ${asRows(uses)}`);
 
 export const freeUses = (db, ids) => db.rows(sql`DELETE FROM boat_uses WHERE id = ANY(${ids})`);
 
@@ -29,8 +25,8 @@ export const freeCrewBoats = (db, sessionIds) =>
 const LONGEST_BOOKING = `${MAX_BOOKING_DAYS * 24} hours`;
 
 /** The bookings and crews in a stretch of time. A returned booking is listed, though it no longer holds its boat. */
-export const listDiary = (db, clubId, { boatId, from, to, cursor, limit }) =>
-    readPage(
+export const listDiary = (db, clubId, { boatId, from, to, ...page }) =>
+    readByStart(
         db,
         sql`SELECT * FROM (
                 SELECT id, boat_id, start, "end", status, returned_at, member_id,
@@ -47,9 +43,6 @@ export const listDiary = (db, clubId, { boatId, from, to, cursor, limit }) =>
                 JOIN sessions ON sessions.id = session_id
                 WHERE boats.club_id = ${clubId}
             ) entry
-            WHERE true ${when(boatId, sql`AND boat_id = ${boatId}`)}
-            ${when(cursor, sql`AND (start, id) > (${cursor?.[0]}, ${cursor?.[1]})`)}
-            ORDER BY start, id`,
-        { limit },
-        (entry) => [entry.start, entry.id],
+            WHERE true ${when(boatId, sql`AND boat_id = ${boatId}`)}`,
+        page,
     );

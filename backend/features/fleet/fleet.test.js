@@ -46,8 +46,9 @@ test('booking needs the club’s setting, a bookable boat and an end to come wit
         [-3, -1],
         [2, 2],
         [1, 2 + 14 * 24],
-    ])
+    ]) {
         assertRefused(await book(jamie, from, to), 400, 'invalid');
+    }
     for (const fields of [{ bookable: false }, { status: 'damaged' }, { status: 'retired' }]) {
         assertRefused(await book(jamie, 1, 2, await addBoat('Tern', '2x', fields)), 409, 'boat_unavailable');
     }
@@ -69,8 +70,9 @@ test('a boat goes out from 30 minutes before, once it is back from the last, and
     assertRefused(await moveBooking(jamie, first, 'cancelled'), 409, 'booking_closed');
 
     await moveBooking(jamie, first, 'returned');
-    for (const status of ['out', 'returned', 'returned'])
+    for (const status of ['out', 'returned', 'returned']) {
         assert.equal((await moveBooking(zoe, next, status)).body.status, status);
+    }
     assert.equal((await book(jamie, 1, 2)).status, 201);
     const current = await zoe.get(`bookings?memberId=${zoe.id}&current=true`);
     assert.deepEqual(current.items, [distant]);
@@ -175,7 +177,7 @@ test('a photo is turned upright, shrunk, stripped of its location and served onl
     }
 });
 
-test('a file that is not a picture, or is over 20 MB, is refused, and the report waits for another', async () => {
+test('a file that is not a picture, or is over 20 MB or 64 megapixels, is refused, and the report waits for another', async () => {
     const { jamie, wren } = await openBoathouse(server);
     const [report, photo] = [await startReport(jamie, wren), await drawnPhoto()];
     const paddedTo = (bytes) => Buffer.concat([photo], bytes);
@@ -184,6 +186,10 @@ test('a file that is not a picture, or is over 20 MB, is refused, and the report
     }
     assertRefused(await jamie.try.post(`/damage/${report.id}/photo`, {}), 400, 'invalid');
     assertRefused(await sendPhoto(jamie, report, paddedTo(20 * 2 ** 20 + 1)), 413, 'too_large');
+    const vast = await sharp({ create: { width: 8001, height: 8000, channels: 3, background: 'white' } })
+        .jpeg({ optimiseCoding: false })
+        .toBuffer();
+    assertRefused(await sendPhoto(jamie, report, vast), 413, 'too_large');
     assertRefused(await jamie.try.get(`/damage/${report.id}/photo`), 404, 'not_found');
     assert.equal((await sendPhoto(jamie, report, paddedTo(20 * 2 ** 20))).status, 200);
 });

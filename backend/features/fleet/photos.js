@@ -1,4 +1,5 @@
 import { promisify } from 'node:util';
+import { Semaphore } from 'async-mutex';
 import multer from 'multer';
 import sharp from 'sharp';
 import { may } from '../../../rules/permissions.js';
@@ -8,9 +9,13 @@ import { findMembership } from '../clubs/memberQueries.js';
 import { findPhoto, findReportFor } from './damageQueries.js';
 
 const MAX_MEGABYTES = 20;
+const MAX_MEGAPIXELS = 64;
+const UPLOADS_AT_ONCE_AN_ACCOUNT = 8;
 const FORMATS = ['jpeg', 'png', 'webp'];
 const FULL_PIXELS = 1600;
 const SMALL_PIXELS = 240;
+
+sharp.cache(false);
 
 const readForm = promisify(
     multer({ limits: { fileSize: MAX_MEGABYTES * 1024 * 1024, files: 1, fields: 10 } }).single('photo'),
@@ -18,8 +23,9 @@ const readForm = promisify(
 
 const readUpload = async (request) => {
     const failure = await readForm(request, request.res).catch((error) => error);
-    if (failure?.code === 'LIMIT_FILE_SIZE')
+    if (failure?.code === 'LIMIT_FILE_SIZE') {
         throw new Refusal('too_large', `That photo is too large. The limit is ${MAX_MEGABYTES} MB.`);
+    }
     if (failure || !request.file) throw invalid({ photo: 'Send one photo, in the multipart field “photo”.' });
     return request.file.buffer;
 };
@@ -33,11 +39,34 @@ const asJpeg = (image, pixels) =>
         .jpeg()
         .toBuffer();
 
+const unreadable = () => {
+    throw invalid({ photo: 'That file is not a picture that we can read. It must be a JPEG, PNG or WebP.' });
+};
+
+// Decoding takes the most memory of anything here, and shares its threads with password hashing.
+const decoders = new Semaphore(2);
+
 const shrink = async (bytes) => {
-    const image = sharp(bytes, { failOn: 'error' });
-    if (!FORMATS.includes((await image.metadata()).format)) return null;
-    const full = await asJpeg(image, FULL_PIXELS);
+    if (bytes.length === 0) unreadable();
+    const image = sharp(bytes, { failOn: 'error', limitInputPixels: false });
+    const { format, width, height } = await image.metadata().catch(unreadable);
+    if (!FORMATS.includes(format)) unreadable();
+    if (width * height > MAX_MEGAPIXELS * 1e6) {
+        throw new Refusal('too_large', `That photo is too large. The limit is ${MAX_MEGAPIXELS} megapixels.`);
+    }
+    const full = await decoders.runExclusive(() => asJpeg(image, FULL_PIXELS)).catch(unreadable);
     return { full, small: await asJpeg(sharp(full), SMALL_PIXELS) };
+};
+
+const uploaders = [];
+
+// An upload is held in memory until it is shrunk.
+const withinAllowance = async (account, work) => {
+    if (uploaders.filter((id) => id === account.id).length >= UPLOADS_AT_ONCE_AN_ACCOUNT) {
+        throw new Refusal('slow_down', 'Several of your photos are already on their way. Try again in a moment.');
+    }
+    uploaders.push(account.id);
+    return work().finally(() => uploaders.splice(uploaders.indexOf(account.id), 1));
 };
 
 /** Receives and shrinks an upload, once it is known that the caller may send it. */
@@ -47,10 +76,7 @@ export const receivePhoto = async ({ db, account, params, request }) => {
     if (report.reporterId !== member.id && !may(member, 'fleet.manage')) {
         throw notAllowed('Only its reporter or a fleet manager adds a report’s photo.');
     }
-    const photo = await shrink(await readUpload(request)).catch(() => null);
-    if (!photo)
-        throw invalid({ photo: 'That file is not a picture that we can read. It must be a JPEG, PNG or WebP.' });
-    return { club, photo };
+    return { club, photo: await withinAllowance(account, () => readUpload(request).then(shrink)) };
 };
 
 export const servePhoto = async ({ db, account, params, query }) => {

@@ -1,32 +1,35 @@
 import { BOAT_CLASSES } from '../../../rules/boats.js';
+import { readByName } from '../../database/paging.js';
 import { assignments, sql } from '../../database/sql.js';
 import { SHOWS_ON_BOAT } from './damageQueries.js';
 
-const rigged = (boat) => ({ ...boat, seats: BOAT_CLASSES[boat.class].seats, hasCox: BOAT_CLASSES[boat.class].hasCox });
+const boatsOf = (clubId) => sql`
+    SELECT boats.*, reports.*, outing.member_name, outing.end
+    FROM boats
+    CROSS JOIN LATERAL (
+        SELECT count(*) AS open_report_count, coalesce(bool_or(severity = 'unsafe'), false) AS is_reported_unsafe
+        FROM damage_reports WHERE boat_id = boats.id AND status <> 'resolved' AND ${SHOWS_ON_BOAT}
+    ) reports
+    LEFT JOIN LATERAL (
+        SELECT (SELECT name FROM members WHERE id = member_id) AS member_name, "end"
+        FROM bookings WHERE boat_id = boats.id AND status = 'out'
+    ) outing ON true
+    WHERE club_id = ${clubId}`;
 
-const viewWhere = async (db, condition) => {
-    const boats = await db.rows(sql`
-        SELECT boats.*, reports.*, outing.member_name, outing.end
-        FROM boats
-        CROSS JOIN LATERAL (
-            SELECT count(*) AS open_report_count, coalesce(bool_or(severity = 'unsafe'), false) AS is_reported_unsafe
-            FROM damage_reports WHERE boat_id = boats.id AND status <> 'resolved' AND ${SHOWS_ON_BOAT}
-        ) reports
-        LEFT JOIN LATERAL (
-            SELECT (SELECT name FROM members WHERE id = member_id) AS member_name, "end"
-            FROM bookings WHERE boat_id = boats.id AND status = 'out'
-        ) outing ON true
-        WHERE ${condition}
-        ORDER BY lower(boats.name), boats.id`);
-    return boats.map(({ memberName, end, ...boat }) => ({
-        ...rigged(boat),
-        outOn: end && { status: 'out', memberName, end },
-    }));
+const asBoat = ({ memberName, end, ...boat }) => ({
+    ...boat,
+    seats: BOAT_CLASSES[boat.class].seats,
+    hasCox: BOAT_CLASSES[boat.class].hasCox,
+    outOn: end && { status: 'out', memberName, end },
+});
+
+export const listBoats = async (db, clubId, page) => {
+    const { items, next } = await readByName(db, boatsOf(clubId), page);
+    return { items: items.map(asBoat), next };
 };
 
-export const listBoats = (db, clubId) => viewWhere(db, sql`club_id = ${clubId}`);
-
-export const findBoat = async (db, clubId, id) => (await viewWhere(db, sql`club_id = ${clubId} AND id = ${id}`))[0];
+export const findBoat = async (db, clubId, id) =>
+    (await db.rows(sql`${boatsOf(clubId)} AND id = ${id}`)).map(asBoat)[0];
 
 export const insertBoat = (db, clubId, boat) =>
     db.row(sql`

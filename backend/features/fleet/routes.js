@@ -3,7 +3,7 @@ import { boatChanges, newBoat } from '../../../rules/boats.js';
 import { bookingMove, newBooking } from '../../../rules/bookings.js';
 import { newReport, reportMove } from '../../../rules/damage.js';
 import { id, instant, oneOf } from '../../../rules/fields.js';
-import { pagedQuery, wholeList } from '../../database/paging.js';
+import { BY_NAME, BY_START, pagedQuery } from '../../database/paging.js';
 import { found } from '../../support/refusal.js';
 import { bookBoat, moveBooking } from './bookBoat.js';
 import { listBookings } from './bookingQueries.js';
@@ -19,7 +19,7 @@ const BOOKINGS = '/clubs/:clubId/bookings';
 const DAMAGE = '/clubs/:clubId/damage';
 const PHOTO = '/damage/:id/photo';
 
-const byStart = (filters) => pagedQuery({ boatId: id.optional(), ...filters }, z.tuple([instant, id]));
+const byStart = (filters) => pagedQuery({ boatId: id.optional(), ...filters }, BY_START);
 
 /** A list that `boatId` may narrow to one of the club's own boats. */
 const listing =
@@ -34,7 +34,8 @@ export default [
         method: 'get',
         path: BOATS,
         access: 'member',
-        handle: async ({ db, club }) => wholeList(await listBoats(db, club.id)),
+        query: pagedQuery({}, BY_NAME),
+        handle: ({ db, club, query }) => listBoats(db, club.id, query),
     },
     { method: 'post', path: BOATS, access: 'fleet.manage', body: newBoat, status: 201, handle: addBoat },
     {

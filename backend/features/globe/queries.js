@@ -35,9 +35,8 @@ const rowersIn = (challengeId) => sql`challenge_metres WHERE challenge_id = ${ch
 
 // Equal metres share a rank.
 const standingsIn = (challengeId) => sql`
-    SELECT member_id, distance_m, (SELECT name FROM members WHERE id = rower.member_id),
-        (SELECT count(*) + 1 FROM ${rowersIn(challengeId)} AND distance_m > rower.distance_m) AS rank
-    FROM (SELECT * FROM ${rowersIn(challengeId)}) rower`;
+    SELECT *, (SELECT name FROM members WHERE id = member_id)
+    FROM (SELECT member_id, distance_m, rank() OVER (ORDER BY distance_m DESC) FROM ${rowersIn(challengeId)}) rower`;
 
 export const listStandings = (db, challengeId, { cursor, limit }) =>
     readPage(
@@ -50,7 +49,7 @@ export const listStandings = (db, challengeId, { cursor, limit }) =>
     );
 
 export const findStanding = (db, challengeId, memberId) =>
-    db.row(sql`${standingsIn(challengeId)} WHERE member_id = ${memberId}`);
+    db.row(sql`${standingsIn(challengeId)} WHERE member_id = ${memberId} LIMIT 1`);
 
 export const countRowers = async (db, challengeId) =>
     (await db.row(sql`SELECT count(*) FROM ${rowersIn(challengeId)}`)).count;

@@ -3,8 +3,7 @@ import { id } from '../../../rules/fields.js';
 import { joiningPath, sessionPath } from '../../../rules/links.js';
 import { smallPage } from '../../http/page.js';
 import { limitGuesses } from '../../steps/limitGuesses.js';
-import { findClubByCode } from '../accounts/clubQueries.js';
-import { findClub } from '../clubs/queries.js';
+import { findClub, findClubByCode } from '../clubs/queries.js';
 
 const deadEnd = () =>
     smallPage({

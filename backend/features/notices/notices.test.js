@@ -179,8 +179,9 @@ test('editing a post corrects the inbox without telling anyone twice, and deleti
     const rower = await addMember();
     const phone = await enrol(rower);
     const path = `news/${(await postNews(owner, 'Super')).id}`;
-    for (const method of ['get', 'patch', 'delete'])
+    for (const method of ['get', 'patch', 'delete']) {
         assertRefused(await elsewhere.owner.try[method](path), 404, 'not_found');
+    }
 
     const edited = await owner.patch(path, { title: 'Supper' });
     assert.deepEqual(

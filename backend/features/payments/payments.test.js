@@ -44,8 +44,9 @@ test('a charge that names a stranger, nobody or a top-up raises nothing', async 
         { memberIds: [] },
         { memberIds: [rower.id], everyone: true },
         { everyone: true, kind: 'topup' },
-    ])
+    ]) {
         assertRefused(await raise(fields), 400, 'invalid');
+    }
     assert.deepEqual(await creditAndOwed(), [500, 2800]);
 });
 
@@ -195,8 +196,9 @@ test('a member is found by name, or by their reference as a bank prints it', asy
     const { treasurer, rower } = await raiseSubs(server);
     const { paymentReference } = await rower.membership();
     const find = async (search) => namesIn(await treasurer.get(`balances?${new URLSearchParams({ search })}`));
-    for (const search of [' jamie R', paymentReference, paymentReference.replace('-', ' ').toLowerCase()])
+    for (const search of [' jamie R', paymentReference, paymentReference.replace('-', ' ').toLowerCase()]) {
         assert.deepEqual(await find(search), ['Jamie Reid'], search);
+    }
     assert.deepEqual(await find('%'), []);
 });
 
@@ -261,15 +263,18 @@ test('a member sees and moves only their own money, and another club finds none 
     const aboutMember = (id) => [`charges?memberId=${id}`, `ledger?memberId=${id}`, `balances/${id}`];
     const onSubs = ['pay', 'void', 'refund', 'undo', 'keep'].map((action) => `charges/${subs.id}/${action}`);
 
-    for (const path of [...aboutMember(treasurer.id), 'treasury', 'balances', 'topups', 'late-withdrawals'])
+    for (const path of [...aboutMember(treasurer.id), 'treasury', 'balances', 'topups', 'late-withdrawals']) {
         assertRefused(await rower.try.get(path), 403, 'not_allowed');
-    for (const path of [...onSubs, 'charges', 'ledger', 'reminders'])
+    }
+    for (const path of [...onSubs, 'charges', 'ledger', 'reminders']) {
         assertRefused(await rower.try.post(path, { method: 'bank' }), 403, 'not_allowed');
+    }
     assertRefused(await treasurer.try.post(onSubs[0], { method: 'balance' }), 403, 'not_allowed');
 
     for (const path of aboutMember(rower.id)) assertRefused(await other.treasurer.try.get(path), 404, 'not_found');
-    for (const path of onSubs)
+    for (const path of onSubs) {
         assertRefused(await other.treasurer.try.post(path, { method: 'bank' }), 404, 'not_found');
+    }
 });
 
 test('with no gateway set, the server says that it takes no cards', async () => {

@@ -100,6 +100,12 @@ export const listLiveFees = (db, answers) =>
         SELECT charges.* FROM ${given(answers, { sessionId: 'uuid', memberId: 'uuid' })}
         JOIN charges USING (session_id, member_id) WHERE status IN ('due', 'paid')`);
 
+/** An unpaid fee is due on its session's day. */
+export const redateFees = (db, { timeZone }, ids) =>
+    db.rows(sql`
+        UPDATE charges SET due_date = (SELECT start AT TIME ZONE ${timeZone} FROM sessions WHERE id = session_id)::date
+        WHERE session_id = ANY(${ids}) AND status = 'due'`);
+
 /** What cancelling these sessions would refund and write off. */
 export const sumSessionFees = (db, sessionIds) =>
     db.row(sql`

@@ -2,7 +2,7 @@ import { given, sql } from '../../database/sql.js';
 
 const EDITABLE = sql`title, type, start, "end", place, squad, coach_id, capacity, fee_pence`;
 const EDITS = sql`
-    given.title, given.type, given.start, given.finish, given.place, given.squad, given.coach_id, given.capacity,
+    given.title, given.type, given.start, given.end, given.place, given.squad, given.coach_id, given.capacity,
     given.fee_pence`;
 
 export const SESSION_STATUS = sql`
@@ -35,22 +35,19 @@ export const listWithSeries = (db, clubId, id) =>
     db.rows(sql`SELECT id, start, ${SESSION_STATUS} AS status FROM sessions WHERE ${withItsSeries(clubId, id)}`);
 
 const asRows = (sessions) =>
-    given(
-        sessions.map(({ end, ...session }) => ({ ...session, finish: end })),
-        {
-            id: 'uuid',
-            seriesId: 'uuid',
-            title: 'text',
-            type: 'text',
-            start: 'timestamptz',
-            finish: 'timestamptz',
-            place: 'text',
-            squad: 'text',
-            coachId: 'uuid',
-            capacity: 'int',
-            feePence: 'int',
-        },
-    );
+    given(sessions, {
+        id: 'uuid',
+        seriesId: 'uuid',
+        title: 'text',
+        type: 'text',
+        start: 'timestamptz',
+        end: 'timestamptz',
+        place: 'text',
+        squad: 'text',
+        coachId: 'uuid',
+        capacity: 'int',
+        feePence: 'int',
+    });
 
 export const insertSessions = (db, clubId, sessions) =>
     db.rows(sql`
@@ -62,12 +59,6 @@ export const saveSessions = (db, sessions) =>
     db.rows(sql`UPDATE sessions SET (${EDITABLE}) = (${EDITS}) FROM ${asRows(sessions)} WHERE sessions.id = given.id`);
 
 export const eraseSessions = (db, ids) => db.rows(sql`DELETE FROM sessions WHERE id = ANY(${ids})`);
-
-/** An unpaid fee is due on its session's day. Needs the locks of the members who owe one. */
-export const redateFees = (db, { timeZone }, ids) =>
-    db.rows(sql`
-        UPDATE charges SET due_date = (SELECT start AT TIME ZONE ${timeZone} FROM sessions WHERE id = session_id)::date
-        WHERE session_id = ANY(${ids}) AND status = 'due'`);
 
 export const markCancelled = (db, ids, { reason, memberId }) =>
     db.rows(sql`

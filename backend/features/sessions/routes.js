@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { id, instant, optionalText } from '../../../rules/fields.js';
+import { instant, optionalText } from '../../../rules/fields.js';
 import { cancellation, newSession, scope, sessionChanges } from '../../../rules/sessions.js';
-import { pagedQuery, wholeList } from '../../database/paging.js';
+import { BY_START, pagedQuery, wholeList } from '../../database/paging.js';
 import { cancelSession } from './cancelSession.js';
 import { describeSession } from './describeSession.js';
 import { editSession } from './editSession.js';
@@ -18,10 +18,7 @@ export default [
         method: 'get',
         path: SESSIONS,
         access: 'member',
-        query: pagedQuery(
-            { from: instant.optional(), to: instant.optional(), squad: optionalText(60) },
-            z.tuple([instant, id]),
-        ),
+        query: pagedQuery({ from: instant.optional(), to: instant.optional(), squad: optionalText(60) }, BY_START),
         handle: ({ db, member, query }) => listSessions(db, member, query),
     },
     {

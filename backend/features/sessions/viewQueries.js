@@ -1,7 +1,7 @@
 // Sessions as one member sees them: each with their own answer, seat and charge.
 import { NO_ANSWER } from '../../../rules/answering.js';
 import { MAX_SESSION_DAYS } from '../../../rules/sessions.js';
-import { readPage } from '../../database/paging.js';
+import { readByStart } from '../../database/paging.js';
 import { sql, when } from '../../database/sql.js';
 import { SESSION_STATUS } from './queries.js';
 
@@ -35,33 +35,29 @@ const endingAfter = (instant) =>
 export const viewSessions = (db, member, ids) =>
     db.rows(sql`${seenBy(member)} AND id = ANY(${ids}) ORDER BY start, id`);
 
-export const listSessions = (db, member, { from, to, squad, cursor, limit }) =>
-    readPage(
+export const listSessions = (db, member, { from, to, squad, ...page }) =>
+    readByStart(
         db,
         sql`${seenBy(member)}
             ${when(from, endingAfter(from))}
             ${when(to, sql`AND start < ${to}`)}
-            ${when(squad, sql`AND (squad IS NULL OR lower(squad) = lower(${squad}))`)}
-            ${when(cursor, sql`AND (start, id) > (${cursor?.[0]}, ${cursor?.[1]})`)}
-            ORDER BY start, id`,
-        { limit },
-        (session) => [session.start, session.id],
+            ${when(squad, sql`AND (squad IS NULL OR lower(squad) = lower(${squad}))`)}`,
+        page,
     );
 
 /**
- * All that Home can need, whichever squad the phone has chosen: the next 14 days, then of each squad the first few
- * sessions with each kind of answer, and any cancelled session that the member had signed up for.
+ * All that Home can need, whichever squad the phone has chosen: of each squad the first few sessions with each kind
+ * of answer, and any cancelled session that the member had signed up for.
  */
 export const listUpcoming = (db, member) =>
     db.rows(sql`
         ${seenBy(member)} AND id = ANY(ARRAY(
             SELECT id FROM (
-                SELECT id, start, cancelled_at, state,
+                SELECT id, cancelled_at, state,
                     row_number() OVER (PARTITION BY squad, state, cancelled_at IS NULL, start > now() ORDER BY start) AS turn
                 FROM sessions LEFT JOIN attendance ON session_id = id AND member_id = ${member.id}
                 WHERE club_id = ${member.clubId} ${endingAfter(sql`now()`)}
             ) coming
-            WHERE start < now() + interval '14 days'
-                OR CASE WHEN cancelled_at IS NULL THEN turn <= 4 ELSE state = 'signed_up' END
+            WHERE CASE WHEN cancelled_at IS NULL THEN turn <= 4 ELSE state = 'signed_up' END
         ))
         ORDER BY start, id`);

@@ -25,8 +25,9 @@ for (const { id, name, note } of people) {
     const choice = element('input', { type: 'radio', name: 'person', value: id });
     form.elements.people.append(element('label', {}, choice, element('b', {}, name), element('small', {}, note)));
 }
-for (const { label, url } of links)
+for (const { label, url } of links) {
     form.querySelector('nav').append(element('a', { href: url, target: '_blank' }, label));
+}
 document.getElementById('login').append(`Sign in as ${login.email}, password ${login.password}`);
 
 // Each run has a new database, so an earlier run's choices are forgotten.

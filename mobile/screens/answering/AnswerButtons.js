@@ -29,8 +29,9 @@ const AnswerButtons = ({ session, onHero, onOpen, onAnswering }) => {
     const joining = () => {
         if (CLOSED[refusal?.code]) return { title: CLOSED[refusal.code], icon: 'lock-closed-outline', disabled: true };
         // The phone's balance may be old, so it is the server that first says "too low".
-        if (refusal?.shortfallPence && refused?.refusal.shortfallPence)
+        if (refusal?.shortfallPence && refused?.refusal.shortfallPence) {
             return { title: 'Top up', icon: 'add', onPress: opening('topUp') };
+        }
         return { title: 'Sign up', onPress: signUp };
     };
     const choices = () => {

@@ -18,7 +18,7 @@ const FeeEffect = ({ session }) => {
     const givenBack = givingBack(session.myCharge);
     if (!givenBack) return null;
     const amount = pounds(session.myCharge.amountPence);
-    if (isLate)
+    if (isLate) {
         return (
             <ListRow
                 bare
@@ -28,10 +28,12 @@ const FeeEffect = ({ session }) => {
                 detail={`This ${nounFor(session)} has already started`}
             />
         );
-    if (givenBack.creditPence === 0)
+    }
+    if (givenBack.creditPence === 0) {
         return (
             <ListRow bare icon="wallet-outline" tone="green" title={`You won't owe the ${amount}`} detail={timing} />
         );
+    }
     return (
         <RefundCard
             icon="wallet-outline"

@@ -16,8 +16,9 @@ export const markFor = ({ status, myAnswer }) => {
 /** A dot, a ring or a cross: the marks differ by shape as well as colour. */
 const DayMark = ({ mark, tone = MARKS[mark].tone }) => {
     const colour = useColours()[tone];
-    if (mark !== 'cancelled')
+    if (mark !== 'cancelled') {
         return <View style={[styles.ring, { borderColor: colour }, mark === 'mine' && { backgroundColor: colour }]} />;
+    }
     return (
         <Svg width={7} height={7}>
             <Path d="M1 1L6 6M6 1L1 6" stroke={colour} strokeWidth={1.5} strokeLinecap="round" />

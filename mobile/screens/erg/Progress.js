@@ -39,7 +39,7 @@ const Progress = ({ bests }) => {
                         style={styles.all}
                     />
                 </Row>
-                <Row spread wrap style={styles.figures}>
+                <Row spread wrap rowGap={2}>
                     <Row>
                         <AppText size="display">{scoreInWords(best.score)}</AppText>
                         {best.isPB && <Pill {...PB} />}
@@ -77,7 +77,6 @@ const Progress = ({ bests }) => {
 const styles = StyleSheet.create({
     card: { gap: 6, paddingBottom: 12 },
     all: { marginVertical: -15, zIndex: 1 },
-    figures: { rowGap: 2 },
 });
 
 export default Progress;

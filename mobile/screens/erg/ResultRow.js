@@ -42,7 +42,7 @@ const ResultRow = ({ result, isBeaten }) => {
             style={styles.row}
         >
             <Column fill>
-                <Row wrap gap={6} style={styles.title}>
+                <Row wrap gap={6} rowGap={2} style={styles.title}>
                     <AppText size="strong" lines={2}>
                         {title}
                     </AppText>
@@ -66,7 +66,7 @@ const ResultRow = ({ result, isBeaten }) => {
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: GUTTER, paddingVertical: 8 },
-    title: { minHeight: 24, rowGap: 2 },
+    title: { minHeight: 24 },
     figures: { alignItems: 'flex-end' },
 });
 

@@ -33,7 +33,7 @@ const Splits = ({ result }) => {
             <Caption tone="onColour">
                 {intervals ? `Splits · ${metres(distanceM)} in ${ergClock(timeTenths)}` : 'Even 500 m splits'}
             </Caption>
-            <Row wrap top gap={0} style={styles.cells}>
+            <Row wrap top gap={0} rowGap={10} style={styles.cells}>
                 {(intervals ? intervalCells : evenCells)(result).map(({ figure, note }) => (
                     <Column key={note} accessible style={styles.cell}>
                         <AppText size="bold" tone="onColour">
@@ -50,7 +50,7 @@ const Splits = ({ result }) => {
 };
 
 const useStyles = themedStyles((colours) => ({
-    cells: { rowGap: 10, marginRight: -4 },
+    cells: { marginRight: -4 },
     cell: {
         width: `${100 / ACROSS - 1.5}%`,
         marginRight: '1.4%',

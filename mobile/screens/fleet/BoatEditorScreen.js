@@ -25,8 +25,9 @@ const NEW_BOAT = { name: '', class: '1x', bookable: true };
 
 const effectOf = (boat, status) => {
     if (status === boat?.status) return null;
-    if (status !== 'available')
+    if (status !== 'available') {
         return 'Its bookings are cancelled. Anyone out in it is told, and so are the coaches of its crews.';
+    }
     return boat.isReportedUnsafe
         ? 'It has been reported unsafe. Making it available resolves the reports that took it out of service.'
         : null;

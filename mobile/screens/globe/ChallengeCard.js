@@ -57,7 +57,7 @@ const ChallengeCard = ({ challenge }) => {
             </Column>
             <Globe key={route.id} route={route} share={share} />
             <Column gap={6}>
-                <Row spread wrap style={styles.figures}>
+                <Row spread wrap rowGap={0} style={styles.figures}>
                     <AppText size="title" tone="onColour">
                         {metres(doneM)}
                     </AppText>
@@ -75,7 +75,7 @@ const ChallengeCard = ({ challenge }) => {
 };
 
 const styles = StyleSheet.create({
-    figures: { alignItems: 'baseline', rowGap: 0 },
+    figures: { alignItems: 'baseline' },
 });
 
 export default ChallengeCard;

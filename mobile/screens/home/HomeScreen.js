@@ -9,6 +9,7 @@ import { useMembership } from '../../src/context/MembershipContext';
 import { useSquads, useUpcomingSessions } from '../../src/hooks/sessions';
 import { useNow } from '../../src/hooks/useNow';
 import ConditionsTiles from '../conditions/ConditionsTiles';
+import UnsentReports from '../fleet/UnsentReports';
 import LatestNews from '../news/LatestNews';
 import CancelledBanner from './CancelledBanner';
 import MoneyStrip from './MoneyStrip';
@@ -30,6 +31,7 @@ const HomeScreen = ({ navigation }) => {
     return (
         <Screen title={clubName} refreshedAt={upcoming.dataUpdatedAt}>
             <Refusals />
+            <UnsentReports />
             {cancelled.map((session) => (
                 <CancelledBanner key={session.id} session={session} />
             ))}

@@ -80,7 +80,7 @@ const NextSession = ({ session, onAnswering }) => {
                         <Shell tone="onColour" ground="violet" {...shellFor(session, pending)} />
                     </Lane>
                 )}
-                <Row wrap spread style={styles.facts}>
+                <Row wrap spread rowGap={4}>
                     {facts.map(({ icon, words }) => (
                         <Row key={icon} gap={5} style={styles.fact}>
                             <Icon name={icon} size={16} tone="onColour" />
@@ -98,7 +98,6 @@ const NextSession = ({ session, onAnswering }) => {
 
 const styles = StyleSheet.create({
     summary: { gap: 10, marginTop: -2 },
-    facts: { rowGap: 4 },
     fact: { flexShrink: 1 },
 });
 

@@ -1,26 +1,15 @@
-import InlineNotice from '../../components/InlineNotice';
 import { useClubScope } from '../../src/context/MembershipContext';
-import { useOutbox, useOutboxEntries } from '../../src/hooks/useOutbox';
+import { useOutboxEntries } from '../../src/hooks/useOutbox';
 import AnswerRefusal from '../answering/AnswerRefusal';
+import ErgRefusal from '../erg/ErgRefusal';
 
-/** Whatever the club turned down after it left the outbox, until the member dismisses it. */
+/** The answers and results that the club turned down after they left the outbox, until the member dismisses them. */
 const Refusals = () => {
     const { clubId } = useClubScope();
-    const { dismiss } = useOutbox();
-    return useOutboxEntries((entry) => entry.refusal && entry.clubId === clubId).map((entry) =>
-        entry.kind === 'answer' ? (
-            <AnswerRefusal key={entry.key} entry={entry} linksToSession />
-        ) : (
-            <InlineNotice
-                key={entry.key}
-                isNews
-                tone="red"
-                title={`Not saved: ${entry.label}`}
-                text={entry.refusal.message}
-                onDismiss={() => dismiss(entry)}
-            />
-        ),
-    );
+    return useOutboxEntries((entry) => entry.refusal && entry.clubId === clubId).map((entry) => {
+        if (entry.kind === 'answer') return <AnswerRefusal key={entry.key} entry={entry} linksToSession />;
+        return entry.kind === 'erg' && <ErgRefusal key={entry.key} entry={entry} />;
+    });
 };
 
 export default Refusals;

@@ -4,8 +4,9 @@ import InlineNotice from '../../components/InlineNotice';
 const aboutTheFee = ({ myCharge, myAnswer }) => {
     if (!myCharge) return null;
     const amount = pounds(myCharge.amountPence);
-    if (myAnswer.late && isLiveCharge(myCharge))
+    if (myAnswer.late && isLiveCharge(myCharge)) {
         return `That reached the club after the start, so the ${amount} fee stays. Your treasurer can give it back.`;
+    }
     return myCharge.status === 'refunded' ? `${amount} was refunded to your balance.` : null;
 };
 

@@ -5,8 +5,9 @@ import { showToast } from '../../src/services/toast';
 
 const change = async (isWanted) => {
     if (!isWanted) await turnLockOff();
-    else if (!(await turnLockOn()))
+    else if (!(await turnLockOn())) {
         showToast('App lock is still off.', "Your phone did not confirm that it's you.", 'red');
+    }
 };
 
 const AppLockRow = () => {

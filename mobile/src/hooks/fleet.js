@@ -1,20 +1,17 @@
-import { useQuery } from '@tanstack/react-query';
 import { bookBoat, moveBooking, readBoats, readBookings, readDiary, saveBoat } from '../api/fleet';
 import { useClubScope } from '../context/MembershipContext';
 import { useUnsentReports } from './damage';
-import { clubQuery, useClubQuery } from './useClubQuery';
+import { useClubQuery } from './useClubQuery';
 import { useSave } from './useSave';
 
 const TOPICS = ['fleet', 'diary'];
-
-export const boatsQuery = (clubId) => clubQuery(clubId, ['fleet', 'boats'], readBoats);
 
 /** The fleet as the club knows it, and with the unsafe reports that have yet to leave this phone. */
 export const useBoats = () => {
     const unsent = useUnsentReports();
     const isUnsafeHere = ({ id }) => unsent.some(({ body }) => body.boatId === id && body.severity === 'unsafe');
     const select = (boats) => boats.map((boat) => (isUnsafeHere(boat) ? { ...boat, isReportedUnsafe: true } : boat));
-    return useQuery({ ...boatsQuery(useClubScope().clubId), select });
+    return useClubQuery(['fleet', 'boats'], readBoats, { select });
 };
 
 /** A boat comes from the fleet's list, so each one opens with no signal. */

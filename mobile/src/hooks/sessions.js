@@ -1,5 +1,6 @@
 import { useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { hasStarted, isOver } from '../../../rules/sessions';
 import { readUnanswered } from '../api/attendance';
 import {
     callOffSession,
@@ -14,7 +15,6 @@ import {
 } from '../api/sessions';
 import { useClubScope } from '../context/MembershipContext';
 import { listedSession } from '../services/scheduleCache';
-import { boatsQuery } from './fleet';
 import { clubQuery, useClubQuery } from './useClubQuery';
 import { usePreference } from './usePreference';
 import { useSave } from './useSave';
@@ -72,7 +72,23 @@ export const useSaveLineUp = () => useSave(saveLineUp, ['session', 'sessions', '
 
 export const useCancelSession = () => useSave(callOffSession, ['session', 'sessions', 'me']);
 
-/** Fetches the coming sessions' details, two months of the calendar and the fleet, so that they open with no signal. */
+const DAYS_KEPT_IN_FULL = 14;
+
+// Each is asked for only once the one before is in, since a month says which sessions come next.
+function* queriesWorthKeeping(queryClient, scope, upcoming) {
+    const { clubId, time } = scope;
+    const horizon = time.at().add(DAYS_KEPT_IN_FULL, 'days').valueOf();
+    for (const { id } of upcoming) yield sessionQuery(clubId, id);
+    for (const ahead of [0, 1]) {
+        const month = monthQuery(scope, time.at().add(ahead, 'months'));
+        yield month;
+        for (const session of queryClient.getQueryData(month.queryKey) ?? []) {
+            if (!isOver(session, Date.now()) && hasStarted(session, horizon)) yield sessionQuery(clubId, session.id);
+        }
+    }
+}
+
+/** Fetches the coming sessions' details and two months of the calendar, so that they open with no signal. */
 export const useScheduleKeptOffline = () => {
     const scope = useClubScope();
     const queryClient = useQueryClient();
@@ -80,17 +96,12 @@ export const useScheduleKeptOffline = () => {
 
     useEffect(() => {
         if (!upcoming) return undefined;
-        const { clubId, time } = scope;
-        const wanted = [
-            ...[0, 1].map((ahead) => monthQuery(scope, time.at().add(ahead, 'months'))),
-            ...upcoming.map((session) => sessionQuery(clubId, session.id)),
-            boatsQuery(clubId),
-        ];
+        const wanted = queriesWorthKeeping(queryClient, scope, upcoming);
         // One at a time, which leaves a thin connection free for the member's own taps.
         const fetchInTurn = async () => {
-            while (wanted.length > 0) await queryClient.prefetchQuery({ ...wanted.shift(), staleTime: Infinity });
+            for (const query of wanted) await queryClient.prefetchQuery({ ...query, staleTime: Infinity });
         };
         fetchInTurn();
-        return () => void wanted.splice(0);
+        return () => void wanted.return();
     }, [scope, queryClient, upcoming, dataUpdatedAt]);
 };

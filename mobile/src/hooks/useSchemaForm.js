@@ -20,9 +20,9 @@ export const useSchemaForm = ({ schema, onSubmit, ...options }) =>
                 await onSubmit(schema.parse(values), form);
             } catch (error) {
                 const fields = error.body?.fields ?? {};
-                if (Object.keys(fields).some((path) => getIn(values, path) !== undefined))
+                if (Object.keys(fields).some((path) => getIn(values, path) !== undefined)) {
                     form.setErrors(nested(fields));
-                else form.setStatus(error);
+                } else form.setStatus(error);
             }
         },
     });

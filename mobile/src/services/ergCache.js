@@ -23,8 +23,9 @@ export const hideErgResult = (queryClient, clubId, id) =>
 /** Shows a result as the server replied, so that it is there even if the signal goes before the next read. */
 export const showErgResult = async (queryClient, clubId, result, { isNew } = {}) => {
     await revisePages(queryClient, clubId, (items, index) => {
-        if (items.some(({ id }) => id === result.id))
+        if (items.some(({ id }) => id === result.id)) {
             return items.map((item) => (item.id === result.id ? result : item));
+        }
         if (!isNew || index > 0) return items;
         const later = items.filter(({ date }) => date > result.date);
         return [...later, result, ...items.slice(later.length)];

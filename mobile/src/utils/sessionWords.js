@@ -44,8 +44,9 @@ const PAID_BY = { balance: 'Paid from credit', card: 'Paid by card', bank: 'Paid
 /** What the session costs or has cost this member: `{amount, note}`. */
 export const costInWords = ({ myCharge, feePence, myAnswer, status }, perOutingBilling) => {
     const amount = myCharge && pounds(myCharge.amountPence);
-    if (isLiveCharge(myCharge))
+    if (isLiveCharge(myCharge)) {
         return { amount, note: myCharge.status === 'paid' ? PAID_BY[myCharge.method] : 'To pay' };
+    }
     const isSettled = status === 'cancelled' || myAnswer.state === 'signed_up';
     if (isSettled && myCharge?.status === 'refunded') return { amount, note: 'Refunded' };
     if (feePence === 0) return { amount: 'Free', note: 'No fee', isFree: true };
