@@ -4,10 +4,16 @@ import { fileURLToPath } from 'node:url';
 
 export const CLI = fileURLToPath(new URL('../backend/cli.js', import.meta.url));
 
+// Optimising the embedded database's WebAssembly costs a short-lived process more than it saves.
+export const QUICK_START = '--liftoff-only';
+
 /** Runs a server in a process of its own, with only the given settings, until it says where it listens. */
 export const spawnServer = async (environment, command = [CLI, 'serve']) => {
     const env = { PATH: process.env.PATH, PORT: 0, ...environment, LOG_LEVEL: 'info' };
-    const child = spawn(process.execPath, command, { env, stdio: ['ignore', 'inherit', 'pipe'] });
+    const child = spawn(process.execPath, [...process.execArgv.filter((flag) => flag === QUICK_START), ...command], {
+        env,
+        stdio: ['ignore', 'inherit', 'pipe'],
+    });
     const closed = once(child, 'close');
     let log = '';
 

@@ -6,7 +6,7 @@ import { availableParallelism, tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { findBrowser, NO_BROWSER } from '../dev/findBrowser.js';
-import { spawnServer } from '../dev/spawnServer.js';
+import { CLI, QUICK_START, spawnServer } from '../dev/spawnServer.js';
 import { startTemporaryPostgres } from '../dev/temporaryPostgres.js';
 
 const { values: options, positionals: paths } = parseArgs({
@@ -21,9 +21,11 @@ const testsUnder = (path) =>
               .map((file) => join(path, file))
         : [path];
 
+let files = paths.flatMap(testsUnder);
 if (options.browser && !findBrowser()) {
-    console.error(`${NO_BROWSER} The journeys were skipped.`);
-    process.exit(process.env.CI ? 1 : 0);
+    console.error(`${NO_BROWSER} The journeys are skipped.`);
+    files = files.filter((file) => !file.includes('journeys'));
+    if (process.env.CI || files.length === 0) process.exit(process.env.CI ? 1 : 0);
 }
 
 const scratch = mkdtempSync(join(tmpdir(), 'stakeboat-test-'));
@@ -35,22 +37,19 @@ process.on('exit', () => {
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(1));
 
 // Making an embedded database takes seconds, so each test file starts from a copy of this one.
-const makeTemplate = async () => (await spawnServer({ DATA_DIR: join(scratch, 'template') })).stop();
+const makeTemplate = async () =>
+    (await spawnServer({ DATA_DIR: join(scratch, 'template') }, [QUICK_START, CLI, 'serve'])).stop();
 const buildApp = async () => (await import('../dev/preview/build.js')).buildPreview(join(scratch, 'preview'));
 await Promise.all([postgres || makeTemplate(), options.browser && buildApp()]);
 
 const flags = [
+    QUICK_START,
     '--test',
     '--test-reporter=spec',
     '--test-timeout=900000',
     `--test-concurrency=${availableParallelism()}`,
 ];
-// Optimising the embedded database's WebAssembly costs each short-lived file more than it saves.
-flags.push('--liftoff-only');
 if (options.name) flags.push(`--test-name-pattern=${options.name}`);
 const env = { ...process.env, TEST_SCRATCH: scratch, TEST_POSTGRES_URL: postgres ? postgres.url : '' };
-const [code] = await once(
-    spawn(process.execPath, [...flags, ...paths.flatMap(testsUnder)], { env, stdio: 'inherit' }),
-    'close',
-);
+const [code] = await once(spawn(process.execPath, [...flags, ...files], { env, stdio: 'inherit' }), 'close');
 process.exit(code ?? 1);

@@ -13,6 +13,7 @@ export const openDatabase = async (settings, log) => {
     const engine = await openEngine(settings, log);
     const query = (...statement) => engine.borrow((client) => client.query(...statement));
     const signals = new EventEmitter();
+    const idleQueues = new Set();
 
     // pg-boss sends whole transactions as one text. One that fails would leave its connection unusable.
     const executeSql = (text, values) =>
@@ -36,8 +37,9 @@ export const openDatabase = async (settings, log) => {
     return {
         ...statementRunners(query),
         query,
-        transaction: (work) => engine.borrow((client) => runTransaction({ client, boss, signals }, work)),
+        transaction: (work) => engine.borrow((client) => runTransaction({ client, boss, signals, idleQueues }, work)),
         signals,
+        idleQueues,
         boss,
         openPool: engine.openPool,
         close: () => boss.stop({ graceful: false }).then(engine.close),

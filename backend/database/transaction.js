@@ -6,7 +6,7 @@ import { statementRunners } from './statements.js';
  * - `enqueue(queue, items)`, which queues one job an item;
  * - `attempt(step)`, which undoes only that step when it throws.
  */
-export const runTransaction = async ({ client, boss, signals }, work) => {
+export const runTransaction = async ({ client, boss, signals, idleQueues }, work) => {
     const raised = [];
     let open = true;
 
@@ -17,7 +17,7 @@ export const runTransaction = async ({ client, boss, signals }, work) => {
     };
     const signal = (name, payload) => void raised.push([name, payload]);
     const enqueue = async (queue, items) => {
-        if (items.length === 0) return;
+        if (items.length === 0 || idleQueues.has(queue)) return;
         signal('jobsQueued', queue);
         const jobs = items.map((data) => ({ name: queue, data }));
         await boss.insert(jobs, { db: { executeSql: query } });

@@ -8,14 +8,19 @@ export const createQueues = async (boss, definitions) => {
 };
 
 /**
- * Works each `{queue, options?, handle}`. `handle` gets the services, the job's `data` and `isLastTry`,
- * and throws to be tried again. Gives the function that stops the workers.
+ * Works each `{queue, needs?, options?, handle}`. `handle` gets the services, the job's `data` and `isLastTry`, and
+ * throws to be tried again. With none of the gateways that it `needs`, a queue takes no jobs and keeps those it has.
+ * Gives the function that stops the workers.
  */
 export const startWorkers = async (definitions, services) => {
-    const { boss, signals } = services.db;
+    const { boss, signals, idleQueues } = services.db;
     await createQueues(boss, definitions);
 
-    for (const { queue, handle } of definitions) {
+    for (const { queue, handle, needs } of definitions) {
+        if (needs && !needs.some((gateway) => services.gateways[gateway])) {
+            idleQueues.add(queue);
+            continue;
+        }
         const runJob = async ({ id, data, retryCount, retryLimit }) => {
             try {
                 await handle({ ...services, data, isLastTry: retryCount >= retryLimit });

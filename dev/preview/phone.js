@@ -2,9 +2,26 @@ import { chromium } from 'playwright-core';
 import { findBrowser, NO_BROWSER } from '../findBrowser.js';
 import { signInAs } from './page/controls.js';
 
+// Left alone, Chromium spends seconds on each new window building address-bar pop-ups that nobody sees.
+const UNWANTED_FEATURES = [
+    'WebUIOmniboxPopup',
+    'WebUIOmniboxAimPopup',
+    'SpareRendererForSitePerProcess',
+    'PaintHolding',
+    // These call on outside hosts.
+    'AimEnabled',
+    'AutofillServerCommunication',
+    'MediaRouter',
+    'NetworkTimeServiceQuerying',
+    'OptimizationHints',
+    'PreconnectToSearch',
+    'Translate',
+];
+const BROWSER_FLAGS = ['--disable-gpu', '--disable-quic', `--disable-features=${UNWANTED_FEATURES}`, '--kiosk'];
+
 export const launchBrowser = () => {
     if (!findBrowser()) throw new Error(NO_BROWSER);
-    return chromium.launch({ executablePath: findBrowser(), args: ['--disable-gpu', '--disable-quic'] });
+    return chromium.launch({ executablePath: findBrowser(), args: BROWSER_FLAGS });
 };
 
 /**
@@ -12,19 +29,23 @@ export const launchBrowser = () => {
  * Text is matched whole, so pass a pattern for part of it. Other options go to Playwright's context.
  */
 export const openPhone = async (browser, previewUrl, { person, width = 390, height = 790, ...options } = {}) => {
-    const localStorage = [];
-    if (person) {
-        const { id } = await person.get('/me');
-        signInAs({ setItem: (name, value) => localStorage.push({ name, value }) }, { id, token: person.token });
-    }
     const context = await browser.newContext({
         viewport: { width, height },
         timezoneId: 'Europe/London',
         reducedMotion: 'reduce',
-        storageState: { cookies: [], origins: [{ origin: new URL(previewUrl).origin, localStorage }] },
         ...options,
     });
     context.setDefaultTimeout(25_000);
+    if (person) {
+        const stored = {};
+        signInAs(
+            { setItem: (name, value) => (stored[name] = value) },
+            { ...(await person.get('/me')), token: person.token },
+        );
+        // Only at the first start, so that signing out outlasts a restart.
+        const handOver = (items) => location.host && !localStorage.handedOver && Object.assign(localStorage, items);
+        await context.addInitScript(handOver, { ...stored, handedOver: true });
+    }
     const page = await context.newPage();
     const crashes = [];
     page.on('pageerror', (error) => crashes.push(error.stack));
@@ -51,6 +72,7 @@ export const openPhone = async (browser, previewUrl, { person, width = 390, heig
             await control('Confirm').click();
         },
         setSignal: (isOn) => page.evaluate((signal) => window.device.set('signal', signal), isOn ? 'on' : 'off'),
+        saved: () => page.evaluate(() => window.device.saved()),
         restart: () => page.reload(),
         close: () => context.close(),
     };

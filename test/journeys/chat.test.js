@@ -6,6 +6,7 @@ import { generalOf, say, socketOf } from '../../dev/chatClient.js';
 import { gatherClub, threadOf } from '../support/chat.js';
 import { eventually } from '../support/checks.js';
 import { startJourneys } from '../support/journey.js';
+import { keptOnDisk } from '../support/moves.js';
 
 const { server, phoneOf } = await startJourneys();
 
@@ -31,8 +32,6 @@ const loseNextMessage = (phone) =>
             else send.call(this, frame);
         };
     });
-
-const savedOn = (phone) => phone.page.context().storageState({ indexedDB: true }).then(JSON.stringify);
 
 test('acceptance 8: a junior in a channel sees the banner, and an officer reads it from Messages', async (context) => {
     const people = await gatherClub(context, server, 'coach', 'officer', 'junior', 'jamie');
@@ -77,8 +76,8 @@ test('acceptance 8: a junior in a channel sees the banner, and an officer reads 
     await officer.see('Removed from the thread');
 
     await say(people.owner.socket, await generalOf(people.owner), 'For everyone');
-    await eventually(async () => assert.match(await savedOn(officer), /For everyone/));
-    assert.doesNotMatch(await savedOn(officer), /Hopeless|unfair|every week/);
+    await keptOnDisk(officer, /For everyone/);
+    assert.doesNotMatch(await officer.saved(), /Hopeless|unfair|every week/);
     await people.owner.patch(`members/${people.officer.id}`, { roles: [] });
     await officer.seeNo('He says this every week');
 });
@@ -136,7 +135,7 @@ test('a thread comes through lost signal, a lost message and a server restart wi
     await phone.type('Message', 'A draft');
     await phone.see("You're offline. Your draft is kept.");
     assert.equal(await phone.control('Send').isDisabled(), true);
-    await eventually(async () => assert.match(await savedOn(phone), /A draft/));
+    await keptOnDisk(phone, /A draft/);
     await phone.restart();
     await openGeneral(phone);
     await phone.see(bubble('First'));

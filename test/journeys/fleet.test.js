@@ -5,8 +5,8 @@ import { drag } from '../../dev/preview/drag.js';
 import { clubTime, DEFAULT_TIME_ZONE } from '../../rules/clubTime.js';
 import { placesIn, seatName } from '../../rules/crews.js';
 import { openBoathouse } from '../support/boathouse.js';
-import { eventually } from '../support/checks.js';
 import { startJourneys } from '../support/journey.js';
+import { keptOnDisk } from '../support/moves.js';
 
 // The server, the club and some phones are each in a zone of their own.
 process.env.TZ = 'Australia/Sydney';
@@ -25,13 +25,6 @@ const planWeekly = async (phone, first, until) => {
     await phone.tap('Repeat weekly', 'switch');
     await phone.pick('Until', until);
 };
-
-const keptOnDisk = ({ page }, pattern) =>
-    eventually(async () => {
-        const { origins } = await page.context().storageState({ indexedDB: true });
-        const records = origins[0].indexedDB.flatMap(({ stores }) => stores.flatMap((store) => store.records));
-        assert.ok(records.some(({ value }) => pattern.test(value)));
-    });
 
 const openWren = async (phone) => {
     await phone.openTab('Fleet');

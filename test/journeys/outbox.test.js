@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { inHours } from '../../dev/openClub.js';
 import { balanceOf, eventually, noticesOf } from '../support/checks.js';
 import { startJourneys } from '../support/journey.js';
-import { signIn, withdraw } from '../support/moves.js';
+import { keptOnDisk, signIn, withdraw } from '../support/moves.js';
 import { planOuting } from '../support/outing.js';
 
 const { server, phoneOf } = await startJourneys();
@@ -150,7 +150,7 @@ test('a line-up that was never opened is there with no signal, twelve days later
     await seatRower();
     const phone = await phoneOf(context, rower);
     await phone.see('Stroke in Tern');
-    await phone.page.waitForLoadState('networkidle');
+    await keptOnDisk(phone, /"crews":/);
     await phone.setSignal(false);
     await phone.page.clock.setSystemTime(inHours(24 * 12));
     await phone.restart();

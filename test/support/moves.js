@@ -1,3 +1,8 @@
+import assert from 'node:assert/strict';
+import { eventually } from './checks.js';
+
+export const keptOnDisk = (phone, pattern) => eventually(async () => assert.match(await phone.saved(), pattern));
+
 export const signIn = async (phone, { email, password }) => {
     await phone.type('E-mail', email);
     await phone.type('Password', password);

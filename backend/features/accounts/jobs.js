@@ -1,3 +1,5 @@
 export const REVOKE_APPLE = 'revoke-apple';
 
-export default [{ queue: REVOKE_APPLE, handle: ({ gateways, data: grant }) => gateways.apple?.revoke(grant) }];
+export default [
+    { queue: REVOKE_APPLE, needs: ['apple'], handle: ({ gateways, data: grant }) => gateways.apple.revoke(grant) },
+];

@@ -6,7 +6,7 @@ import { inHours, openClub } from '../../../dev/openClub.js';
 import startProcessor from '../../../dev/standIns/card/start.js';
 import { actionsOn, isTopUp } from '../../../rules/charges.js';
 import { assertBooksBalance, balanceOf } from '../../../test/support/checks.js';
-import { startTestServer } from '../../../test/support/server.js';
+import { onPostgres, startTestServer } from '../../../test/support/server.js';
 import { SUBS } from '../../../test/support/subs.js';
 import { sql } from '../../database/sql.js';
 
@@ -168,7 +168,7 @@ const play = async (script) => {
 };
 
 test('no run of answers, edits, payments, corrections and replays oversells a place, or makes or loses a penny', async () => {
-    const runs = { seed: 2027, numRuns: 10, unbiased: true };
+    const runs = { seed: 2027, numRuns: onPostgres ? 25 : 3, unbiased: true };
     await fc.assert(fc.asyncProperty(steps, play), runs);
     const tried = new Set(fc.sample(steps, runs).flatMap((script) => script.map((move) => move.kind)));
     assert.deepEqual(accepted, tried, 'Every kind of step was accepted at least once');

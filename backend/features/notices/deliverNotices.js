@@ -37,7 +37,7 @@ export const deliverNotices = async ({ db, gateways, settings, data }) => {
 
 /** Phones are looked up only now, so a retry never reaches one that has since signed out. */
 export const pushToPhones = async ({ db, gateways, data: { memberIds, topic, kind, title, body, subject } }) => {
-    const devices = gateways.push ? await listDevices(db, memberIds, topic) : [];
+    const devices = await listDevices(db, memberIds, topic);
     if (devices.length === 0) return;
     const outcome = await gateways.push.send({
         devices: devices.map(({ pushToken, platform }) => ({ pushToken, platform })),

@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { Linking } from 'react-native';
 import { linksIn } from '../../../rules/chat';
 import Button from '../../components/Button';
 import ListRow from '../../components/ListRow';
 import Sheet from '../../components/Sheet';
 import { useClubScope } from '../../src/context/MembershipContext';
+import { openInBrowser } from '../../src/services/browser';
 import { copyText } from '../../src/services/clipboard';
 import { showToast } from '../../src/services/toast';
 import QuotedMessage from './QuotedMessage';
-
-const openLink = (link) => Linking.openURL(link).catch(() => showToast('That link did not open.', '', 'red'));
 
 const MessageSheet = ({ message, onClose }) => {
     const navigation = useNavigation();
@@ -49,7 +47,7 @@ const MessageSheet = ({ message, onClose }) => {
                     title="Open link"
                     detail={link}
                     detailLines={2}
-                    onPress={() => openLink(link)}
+                    onPress={() => openInBrowser(link)}
                 />
             ))}
         </Sheet>

@@ -3,12 +3,12 @@ import { after, describe, test } from 'node:test';
 import { findCharges, giveBack } from '../../backend/features/payments/queries.js';
 import startProcessor from '../../dev/standIns/card/start.js';
 import { assertBooksBalance, eventually } from '../support/checks.js';
-import { onPostgres, startTestServer } from '../support/server.js';
+import { startTestServer } from '../support/server.js';
 import { raiseSubs, SUBS } from '../support/subs.js';
 
 const ROUNDS = 10;
 const processor = await startProcessor();
-const server = onPostgres && (await startTestServer(processor.settings));
+const server = await startTestServer(processor.settings);
 after(processor.stop);
 
 const countAccepted = async (requests) => {
@@ -20,7 +20,7 @@ const countAccepted = async (requests) => {
     return statuses.filter((status) => status < 300).length;
 };
 
-describe('races for the same money', { skip: !onPostgres && 'needs PostgreSQL' }, () => {
+describe('races for the same money', () => {
     test('one £5 balance races ten £3 charges', async () => {
         const { rower, raise, creditAndOwed } = await raiseSubs(server);
         const charges = await Promise.all(Array.from({ length: 10 }, () => raise({ amountPence: 300 })));

@@ -5,9 +5,9 @@ import { apiClient } from '../../dev/apiClient.js';
 import { drawnPhoto, reportDamage, sendPhoto, startReport } from '../../dev/damagePhotos.js';
 import { spawnServer } from '../../dev/spawnServer.js';
 import { moveBooking, openBoathouse } from '../support/boathouse.js';
-import { onPostgres, startTestServer } from '../support/server.js';
+import { startTestServer } from '../support/server.js';
 
-const server = onPostgres && (await startTestServer());
+const server = await startTestServer();
 
 const ROUNDS = 20;
 
@@ -17,7 +17,7 @@ const assertOnly = (replies, code) =>
         [],
     );
 
-describe('races for boats and seats, between two server processes', { skip: !onPostgres && 'needs PostgreSQL' }, () => {
+describe('races for boats and seats, between two server processes', () => {
     let second;
     let boathouse;
     let rowers;

@@ -9,16 +9,16 @@ import { apiClient } from '../../dev/apiClient.js';
 import { openClub } from '../../dev/openClub.js';
 import { spawnServer } from '../../dev/spawnServer.js';
 import { assertBooksBalance, balanceOf, eventually } from '../support/checks.js';
-import { onPostgres, startTestServer } from '../support/server.js';
+import { startTestServer } from '../support/server.js';
 
-const server = onPostgres && (await startTestServer());
+const server = await startTestServer();
 
 const times = (count, make) => Promise.all(Array.from({ length: count }, (_, index) => make(index)));
 
 const outcomesOf = (replies) =>
     replies.reduce((counts, { body: { code = 'accepted' } }) => ({ ...counts, [code]: (counts[code] ?? 0) + 1 }), {});
 
-describe('races between two server processes', { skip: !onPostgres && 'needs PostgreSQL' }, () => {
+describe('races between two server processes', () => {
     let processes;
     let club;
     before(async () => {

@@ -9,13 +9,13 @@ import startLogbook from '../../dev/standIns/logbook/start.js';
 import startRiver from '../../dev/standIns/river/start.js';
 import { eventually, noticesOf } from '../support/checks.js';
 import { steadyRow, twoK } from '../support/ergLog.js';
-import { onPostgres, startTestServer } from '../support/server.js';
+import { startTestServer } from '../support/server.js';
 
 const [logbook, river] = await Promise.all([startLogbook(), startRiver()]);
 after(() => Promise.all([logbook.stop(), river.stop()]));
-const server = onPostgres && (await startTestServer({ ...logbook.settings, ...river.settings }));
+const server = await startTestServer({ ...logbook.settings, ...river.settings });
 
-describe('erg races between two server processes', { skip: !onPostgres && 'needs PostgreSQL' }, () => {
+describe('erg races between two server processes', () => {
     let other;
     before(async () => void (other = await spawnServer(server.environment)));
     after(() => other.stop());

@@ -8,12 +8,12 @@ import { spawnServer } from '../../dev/spawnServer.js';
 import { assertBooksBalance } from '../support/checks.js';
 import { countStatuses } from '../support/guessing.js';
 import { planOuting } from '../support/outing.js';
-import { onPostgres, startTestServer } from '../support/server.js';
+import { startTestServer } from '../support/server.js';
 
 const ROUNDS = 8;
-const server = onPostgres && (await startTestServer());
+const server = await startTestServer();
 
-describe('accounts across two server processes', { skip: !onPostgres && 'needs PostgreSQL' }, () => {
+describe('accounts across two server processes', () => {
     let second;
     before(async () => (second = await spawnServer(server.environment)));
     after(() => second.stop());

@@ -8,12 +8,12 @@ import { generalOf, openDm, say } from '../../dev/chatClient.js';
 import { spawnServer } from '../../dev/spawnServer.js';
 import { assertHeard, gatherClub, threadOf } from '../support/chat.js';
 import { eventually } from '../support/checks.js';
-import { onPostgres, startTestServer } from '../support/server.js';
+import { startTestServer } from '../support/server.js';
 import { connectSocket } from '../support/sockets.js';
 
-const server = onPostgres && (await startTestServer());
+const server = await startTestServer();
 
-describe('chat across two server processes', { skip: !onPostgres && 'needs PostgreSQL' }, () => {
+describe('chat across two server processes', () => {
     let other;
     before(async () => (other = await spawnServer(server.environment)));
     after(() => other.stop());
