@@ -30,7 +30,7 @@ const report = async (name, { json, ...input }, inWords) => {
 
 const ownerCodeInWords = ({ id, ownerCode }) =>
     `Club id:    ${id}\nOwner code: ${ownerCode}\n\n` +
-    'Whoever enters this code in the app becomes the club’s owner. It works once, within 7 days.';
+    "Whoever enters this code in the app becomes the club's owner. It works once, within 7 days.";
 
 const clubsInWords = (clubs) =>
     clubs
@@ -52,7 +52,7 @@ const club = program.command('club').description('make and look after clubs');
 const clubCommand = (usage, description) => club.command(usage).description(description).option('--json', 'print JSON');
 
 clubCommand('create', 'make a club and print its owner code')
-    .requiredOption('--name <name>', 'the club’s name')
+    .requiredOption('--name <name>', "the club's name")
     .option('--time-zone <zone>', 'default Europe/London')
     .option('--plan <plan>', 'free (the default) or paid')
     .action((options) => report('createClub', options, ownerCodeInWords));

@@ -13,7 +13,7 @@ const findPrograms = () => {
         ...process.env.PATH.split(delimiter),
     ];
     const folder = folders.find((each) => existsSync(join(each, 'initdb')));
-    if (!folder) throw new Error('This needs PostgreSQL’s programs. Install PostgreSQL, or put initdb on the PATH.');
+    if (!folder) throw new Error("This needs PostgreSQL's programs. Install PostgreSQL, or put initdb on the PATH.");
     return folder;
 };
 

@@ -1,3 +1,7 @@
+if (process.env.NODE_ENV === 'production' && !process.env.STAKEBOAT_SERVER_URL?.startsWith('https://')) {
+    throw new Error('A release needs STAKEBOAT_SERVER_URL, an https address. See docs/phone.md.');
+}
+
 module.exports = {
     presets: ['module:@react-native/babel-preset'],
     plugins: [

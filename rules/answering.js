@@ -30,7 +30,7 @@ export const refusedAnswer = (code) => ({ refusal: { code, message: MESSAGES[cod
 const shortBy = (shortfallPence) => ({
     refusal: {
         code: 'balance_too_low',
-        message: `You’re ${pounds(shortfallPence)} short. Top up, then sign up again.`,
+        message: `You're ${pounds(shortfallPence)} short. Top up, then sign up again.`,
         shortfallPence,
     },
 });

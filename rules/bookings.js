@@ -33,7 +33,7 @@ export const refusalToBook = (boat, { bookingEnabled }) => {
 
 const refusalToGoOut = (booking, boat, now) => {
     if (whyKeptIn(boat)) return refusal('boat_unavailable', whyKeptIn(boat));
-    if (now >= millis(booking.end)) return refusal('booking_closed', 'This booking’s time has passed.');
+    if (now >= millis(booking.end)) return refusal('booking_closed', "This booking's time has passed.");
     if (now < millis(booking.start) - EARLY_MINUTES * 60_000) {
         return refusal('too_early', `${boat.name} can go out from ${EARLY_MINUTES} minutes before the booking.`);
     }

@@ -18,7 +18,7 @@ export const messageBody = z
     });
 
 /** The web addresses in a message, without the punctuation that follows them. */
-export const linksIn = (body) => [...new Set(body.match(/https?:\/\/[^\s<>"]*[^\s<>".,;:!?)’”']/g) ?? [])];
+export const linksIn = (body) => [...new Set(body.match(/https?:\/\/[^\s<>"]*[^\s<>".,;:!?)'”']/g) ?? [])];
 
 export const newMessage = z.object({ id, channelId: id, body: messageBody }, 'Send an id, a channel and a body.');
 

@@ -5,7 +5,7 @@ import { readPosition } from './position.js';
 
 export const FREE_PLAN_MEMBERS = 20;
 
-export const clubName = text(80, 'Enter the club’s name.');
+export const clubName = text(80, "Enter the club's name.");
 
 export const plan = oneOf(['free', 'paid']);
 
@@ -72,8 +72,8 @@ export const memberChanges = z
     .object({
         status: oneOf(['active', 'removed']),
         roles: z
-            .array(oneOf(ROLES), 'Choose the member’s roles.')
-            .max(20, 'Choose the member’s roles.')
+            .array(oneOf(ROLES), "Choose the member's roles.")
+            .max(20, "Choose the member's roles.")
             .transform((roles) => ROLES.filter((role) => role === 'member' || roles.includes(role))),
         birthDate,
     })

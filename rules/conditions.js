@@ -9,4 +9,4 @@ export const isStale = ({ readAt }, now) => now - millis(readAt) > STALE_AFTER_M
 /** The number in a link to a station on the public flood website, or null. It is not the station's id. */
 export const readFloodSiteNumber = (pasted) => /\/station\/(\d+)/i.exec(pasted)?.[1] ?? null;
 
-export const gaugeSearch = z.object({ search: text(300, 'Enter a station’s name, its id or a link to it.') });
+export const gaugeSearch = z.object({ search: text(300, "Enter a station's name, its id or a link to it.") });

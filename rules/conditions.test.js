@@ -9,7 +9,7 @@ test('a reading is stale once it is more than 6 hours old', () => {
     assert.deepEqual([isStale(reading, sixOClock), isStale(reading, sixOClock + 1)], [false, true]);
 });
 
-test('a link from the flood website gives its station’s number, and a bare number is no link', () => {
+test("a link from the flood website gives its station's number, and a bare number is no link", () => {
     const pasted = [
         'https://check-for-flooding.service.gov.uk/station/7267',
         'Look: check-for-flooding.service.gov.uk/station/7267/downstream?x=1',

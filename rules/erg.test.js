@@ -97,7 +97,7 @@ test('intervals are held to the limits of a result in total', () => {
     assert.deepEqual([faultsOf(set(2, 250_000)), faultsOf(set(3, 250_000))], [[], ['intervals.2.distanceM']]);
 });
 
-test('a date after the club’s tomorrow is refused', () => {
+test("a date after the club's tomorrow is refused", () => {
     assert.deepEqual([faultsOf({ date: '2027-01-11' }), faultsOf({ date: '2027-01-12' })], [[], ['date']]);
 });
 

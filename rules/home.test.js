@@ -34,7 +34,7 @@ test('the top card does not jump away as the member answers it', () => {
     assert.equal(arrange([session('a', 11, 'unavailable'), session('b', 12)], { heldId: 'a' }).top.id, 'a');
 });
 
-test('a chosen squad hides other squads’ sessions, unless the member signed up', () => {
+test("a chosen squad hides other squads' sessions, unless the member signed up", () => {
     const junior = { squad: 'Junior' };
     const home = arrange([session('a', 11, null, junior), session('b', 12), session('c', 13, 'signed_up', junior)], {
         squad: 'Senior',

@@ -12,7 +12,7 @@ test('moving onto a taken seat swaps the two, within a boat or between boats', (
     assert.deepEqual(placesAfter('zoe', { crewId: 'single', seat: 1 })[1], single.places);
 });
 
-test('someone from the bank sends the seat’s occupant there', () => {
+test("someone from the bank sends the seat's occupant there", () => {
     assert.deepEqual(placesAfter('meg', { crewId: 'single', seat: 1 }), [four.places, { 1: 'meg' }]);
     assert.deepEqual(placesAfter('zoe'), [four.places, {}]);
 });
@@ -32,7 +32,7 @@ test('a save names only the crews that changed', () => {
     ]);
 });
 
-test('a part-filled boat’s warning names its gaps', () => {
+test("a part-filled boat's warning names its gaps", () => {
     assert.equal(gapsInWords(four, '4+'), '4 seats, 2 rowers. Seats 2 and 3 are empty.');
     assert.equal(gapsInWords(single, '2+'), '2 seats, 1 rower. Seat 2 is empty. No cox.');
     assert.equal(gapsInWords(single, '1x'), null);

@@ -37,6 +37,6 @@ export const isMailed = ({ kind, subject }) =>
 export const topicChoice = z.object({ topic: oneOf(TOPICS), muted: flag });
 
 export const pushDevice = z.object({
-    pushToken: text(512, 'Give the phone’s push token.'),
+    pushToken: text(512, "Give the phone's push token."),
     platform: oneOf(['ios', 'android']),
 });

@@ -24,7 +24,7 @@ test('damage is mailed only when it is unsafe', () => {
     assert.equal(isMailed({ kind: 'damage_reported', subject: { severity: 'minor' } }), false);
 });
 
-test('a post’s opening is one line, cut between words and never through a character', () => {
+test("a post's opening is one line, cut between words and never through a character", () => {
     assert.equal(openingOf('Supper at seven.\n\nAll welcome.'), 'Supper at seven. All welcome.');
     assert.match(openingOf('Easy oars, '.repeat(30)), /^(Easy oars, ){12}Easy…$/);
     assert.equal(openingOf(`a${'🚣'.repeat(200)}`), `a${'🚣'.repeat(139)}…`);

@@ -10,7 +10,7 @@ test('a member is a junior until their eighteenth birthday', () => {
     assert.equal(isJuniorOn('2009-01-07', '2027-01-07'), false);
 });
 
-test('a club’s choices replace the defaults, but an owner holds every action', () => {
+test("a club's choices replace the defaults, but an owner holds every action", () => {
     const overrides = ['member', 'owner'].map((role) => ({ role, action: 'boats.book', allowed: false }));
     assert.deepEqual(actionsOf(['member']), ['boats.book']);
     assert.deepEqual(actionsOf(['member'], overrides), []);

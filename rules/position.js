@@ -1,5 +1,5 @@
 const NUMBER = '(\\d+(?:[.,]\\d+)?)';
-const angle = (sides) => `([-−–]?)${NUMBER}\\s*°?\\s*(?:${NUMBER}['′’]\\s*)?(?:${NUMBER}["″”]\\s*)?([${sides}]?)`;
+const angle = (sides) => `([-−–]?)${NUMBER}\\s*°?\\s*(?:${NUMBER}['′']\\s*)?(?:${NUMBER}["″”]\\s*)?([${sides}]?)`;
 const PAIR = new RegExp(`^\\(?${angle('NS')}[\\s,;]+${angle('EW')}\\)?$`, 'i');
 const IN_MAP_LINK = /[@=](-?\d+\.\d+,-?\d+\.\d+)/;
 

@@ -31,7 +31,7 @@ test('a move over a clock change shifts later sessions by the local difference',
     assert.deepEqual(movedAlike(time, weeksOn(time, saturday, 1), saturday, sunday), weeksOn(time, sunday, 1));
 });
 
-test('a later session too short for the shift takes the edited one’s length', () => {
+test("a later session too short for the shift takes the edited one's length", () => {
     const [before, after] = [
         span('2027-01-09T08:00', '2027-01-09T11:00'),
         span('2027-01-09T08:00', '2027-01-09T09:00'),

@@ -26,6 +26,7 @@ async function* tableLines(db, table, types) {
 
 async function* backupLines(db) {
     await db.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ READ ONLY');
+    await db.query("SET LOCAL TimeZone = 'UTC'; SET LOCAL DateStyle = 'ISO'");
     yield line({ format: FORMAT, migrations: await listMigrations(db) });
     for (const [table, types] of await describeTables(db)) yield* tableLines(db, table, types);
 

@@ -22,7 +22,7 @@ const readTeamKey = async ({ appleTeamId, appleKeyId, applePrivateKey }) => {
     if (!parts.some(Boolean)) return null;
     if (!parts.every(Boolean)) throw new Error('Set APPLE_TEAM_ID, APPLE_KEY_ID and APPLE_PRIVATE_KEY together.');
     return importPKCS8(applePrivateKey.replaceAll('\\n', '\n').trim(), 'ES256').catch(() => {
-        throw new Error('APPLE_PRIVATE_KEY must be the text of the team’s .p8 file.');
+        throw new Error("APPLE_PRIVATE_KEY must be the text of the team's .p8 file.");
     });
 };
 

@@ -24,7 +24,7 @@ export default async (settings, log) => {
         try {
             return reply.parse(await inTime((options) => adapter[method](input, options)));
         } catch (err) {
-            log.warn({ err }, `The card gateway’s ${method} failed`);
+            log.warn({ err }, `The card gateway's ${method} failed`);
             throw refusal;
         }
     };

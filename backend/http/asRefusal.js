@@ -10,7 +10,7 @@ export const asRefusal = (err, log) => {
     if (err.constraint?.endsWith('_user_id_fkey')) return signedOut();
     if (isOutage(err)) {
         log.warn({ err }, 'The database is out of reach');
-        return new Refusal('unavailable', 'The club’s server is busy. Try again in a moment.');
+        return new Refusal('unavailable', "The club's server is busy. Try again in a moment.");
     }
     log.error({ err }, 'A request failed');
     return new Refusal('server_error', 'Something went wrong at our end. Try again in a moment.');

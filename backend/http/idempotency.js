@@ -36,7 +36,7 @@ export const storeKeys = (db, records) =>
 export const replayOf = (stored, claim) =>
     stored.fingerprint === claim.fingerprint
         ? stored
-        : new Refusal('key_reused', 'This request’s key was already used for something else.');
+        : new Refusal('key_reused', "This request's key was already used for something else.");
 
 /** Gives the first outcome under a claim. A club rule's refusal is an outcome too, stored once its work is undone. */
 export const once = async (db, claim, work) => {

@@ -7,7 +7,7 @@ import { writeBackup } from '../backup/writeBackup.js';
 import { insertClub, issueOwnerCode, listClubs, lockClub, saveClub } from '../features/clubs/queries.js';
 import { found, parsed } from '../support/refusal.js';
 
-const clubId = z.guid('Give the club’s id, as "stakeboat club list" shows it.');
+const clubId = z.guid('Give the club\'s id, as "stakeboat club list" shows it.');
 
 const task = (fields, work) => (db, input) =>
     db.transaction(async (transaction) => work(transaction, parsed(z.object(fields), input)));

@@ -7,7 +7,7 @@ const PASSWORD = 'easy-oars-2k';
 // Those with a note are offered beside the phone.
 const MEMBERS = [
     { name: 'Jamie Reid', balancePence: 500, note: 'Member with £5 of credit' },
-    { name: 'Isla Grant', note: 'Seated in tomorrow’s eight' },
+    { name: 'Isla Grant', note: "Seated in tomorrow's eight" },
     { name: 'Meg Doyle', balancePence: 200, note: 'Cannot afford the next fee' },
     { name: 'Evie Shaw', age: 15, note: 'Junior' },
     { name: 'Tom Okafor', roles: ['coach'], note: 'Coach' },

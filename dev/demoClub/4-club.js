@@ -16,7 +16,7 @@ const NEWS = [
         by: 'margaret',
         hoursAgo: 75,
         title: 'Club supper: sign up by next week',
-        body: 'Supper is in the clubhouse at seven, with the year’s prizes to follow. It is £12 a head.\n\nSign up in the calendar, so that we can give the kitchen numbers. Tell me if there is anything you cannot eat.',
+        body: "Supper is in the clubhouse at seven, with the year's prizes to follow. It is £12 a head.\n\nSign up in the calendar, so that we can give the kitchen numbers. Tell me if there is anything you cannot eat.",
     },
     {
         by: 'priya',

@@ -11,10 +11,10 @@ const GENERAL = [
     [1, '17:21', 'priya', 'Please de-rig your own boat and tape the nuts to the riggers.'],
 ];
 const JUNIOR_SQUAD = [
-    [2, '18:20', 'tom', 'The river is still high. I’ll check the gauge first thing tomorrow and let you all know.'],
-    [1, '17:48', 'tom', 'It’s dropping nicely. Junior sculling is on for Sunday.'],
+    [2, '18:20', 'tom', "The river is still high. I'll check the gauge first thing tomorrow and let you all know."],
+    [1, '17:48', 'tom', "It's dropping nicely. Junior sculling is on for Sunday."],
     [1, '17:55', 'evie', 'Brilliant! Can Leo and I take the double?'],
-    [1, '18:02', 'jamie', 'I’m happy to help you rig it.'],
+    [1, '18:02', 'jamie', "I'm happy to help you rig it."],
     [1, '18:06', 'leo', 'Thanks, Jamie!'],
 ];
 const SENIOR_SQUAD = [
@@ -24,11 +24,11 @@ const SENIOR_SQUAD = [
 const LIFT = [
     [2, '12:54', 'jamie', 'Do you need a lift to the club this week?'],
     [1, '20:33', 'isla', 'Yes please!'],
-    [1, '20:34', 'isla', 'I’ll be at the corner at 06:15 with coffee.'],
+    [1, '20:34', 'isla', "I'll be at the corner at 06:15 with coffee."],
 ];
 const COACHING = [
     [2, '16:24', 'evie', 'What split should I aim for in the 2k test?'],
-    [2, '16:44', 'tom', 'Start at 2:05 and hold it to halfway. We’ll go through the plan with the squad on Sunday.'],
+    [2, '16:44', 'tom', "Start at 2:05 and hold it to halfway. We'll go through the plan with the squad on Sunday."],
 ];
 
 export default async ({ server, people, time }) => {

@@ -3,7 +3,10 @@ export const openSession = async (phone, { time }, session) => {
     await phone.openTab('Calendar');
     if (!time.at(session.start).isSame(time.at(), 'month')) await phone.tap('Next month');
     await phone.choose(new RegExp(`^${time.at(session.start).format('dddd D MMMM')},`));
-    await phone.tap(new RegExp(`^${session.title} · ${time.shortDay(session.start)}`));
+    await phone.page
+        .getByRole('button', { name: `${time.clock(session.end)} ${session.title}` })
+        .first()
+        .click();
     await phone.see('Session');
 };
 

@@ -7,16 +7,18 @@ const SIZES = [
 const SETTLE_MS = 300;
 const OUTAGE = {
     status: 503,
-    json: { code: 'unavailable', message: 'The club’s server is busy. Try again in a moment.' },
+    json: { code: 'unavailable', message: "The club's server is busy. Try again in a moment." },
 };
 
 const seriousFaults = async (page) => {
     const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
     return violations
         .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-        .map(
-            ({ id, nodes: [{ html, any }] }) =>
-                `${id}: ${any[0]?.message ?? ''} ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 120)}`,
+        .flatMap(({ id, nodes }) =>
+            nodes.map(
+                ({ html, any }) =>
+                    `${id}: ${any[0]?.message ?? ''} ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 120)}`,
+            ),
         );
 };
 
@@ -41,7 +43,7 @@ export const picture = async ({ page, setSignal }, name) => {
     await setSignal(false);
     await save('offline');
     for (const [state, reply] of Object.entries({ loading: () => {}, failed: (route) => route.fulfill(OUTAGE) })) {
-        await page.route('**/clubs/**', reply);
+        await page.route('**/{clubs,sessions}/**', reply);
         await setSignal(true);
         await page.evaluate(() => window.reads.forget());
         await save(state);

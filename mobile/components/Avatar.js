@@ -19,11 +19,15 @@ const monogram = (name) => {
 
 const toneOf = (name) => TONES[[...name].reduce((sum, letter) => sum + letter.codePointAt(0), 0) % TONES.length];
 
-const Avatar = ({ name, isMe, size = 32 }) => {
+/** Silent to a screen reader, unless it has a `label`, which then names the button that holds it. */
+const Avatar = ({ name, isMe, label, size = 32 }) => {
     const colours = useColours();
     const backgroundColor = isMe ? colours.violet : tint(colours[toneOf(name)]);
     return (
-        <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor }]}>
+        <View
+            {...(label ? { role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
+            style={[styles.avatar, { width: size, height: size, backgroundColor }]}
+        >
             <AppText
                 size={LETTER_SIZES.find(([upTo]) => size <= upTo)[1]}
                 tone={isMe ? 'onColour' : toneOf(name)}

@@ -7,7 +7,11 @@ const CountBadge = ({ count, tone = 'blue', style }) => {
     const colours = useColours();
     if (count === 0) return null;
     return (
-        <View style={[styles.badge, { backgroundColor: colours[tone] }, style]}>
+        <View
+            role="img"
+            aria-label={`${count} unread`}
+            style={[styles.badge, { backgroundColor: colours[tone] }, style]}
+        >
             <AppText size="tiny" tone="onColour" maxFontSizeMultiplier={1.2}>
                 {count > 99 ? '99+' : count}
             </AppText>

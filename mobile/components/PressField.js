@@ -7,7 +7,7 @@ import Tap from './Tap';
 /** A field that shows its value in `words`, and opens a picker when pressed. */
 const PressField = ({ words, placeholder = 'Choose', icon, endIcon, onPress, ...frame }) => (
     <FieldFrame {...frame}>
-        <Tap label={`${frame.label}: ${words || 'not chosen'}`} onPress={onPress} style={styles.value}>
+        <Tap label={`${frame.label}: ${words || placeholder}`} onPress={onPress} style={styles.value}>
             {icon && <Icon name={icon} size={18} tone="second" />}
             <AppText tone={words ? 'ink' : 'faint'} style={styles.words}>
                 {words || placeholder}

@@ -3,22 +3,14 @@ import { memo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useClubScope } from '../src/context/MembershipContext';
 import { useAnswerInOutbox } from '../src/hooks/answering';
+import { useIsNarrow } from '../src/hooks/useIsNarrow';
 import { radius } from '../src/theme';
-import {
-    placesInWords,
-    seatInWords,
-    SESSION_LOOKS,
-    sessionLabel,
-    standingIn,
-    zoneNote,
-} from '../src/utils/sessionWords';
+import { placesInWords, seatInWords, SESSION_LOOKS, standingIn, zoneNote } from '../src/utils/sessionWords';
 import AppText from './AppText';
 import Card from './Card';
 import Column from './Column';
 import Pill from './Pill';
 import Row from './Row';
-
-const ROOM_FOR_A_PILL = 360;
 
 const summaryOf = (session, standing) => {
     if (session.status === 'cancelled') return session.cancelReason;
@@ -31,15 +23,14 @@ const summaryOf = (session, standing) => {
 const SessionRow = ({ session, withDay }) => {
     const navigation = useNavigation();
     const { time } = useClubScope();
-    const { width, fontScale } = useWindowDimensions();
+    const { fontScale } = useWindowDimensions();
     const standing = standingIn(session, useAnswerInOutbox(session).pending);
-    const isNarrow = width / fontScale < ROOM_FOR_A_PILL;
+    const isNarrow = useIsNarrow();
     const summary = summaryOf(session, standing);
 
     return (
         <Card
             edge={standing.tone === 'second' ? 'outline' : standing.tone}
-            label={`${sessionLabel(session, time)}. ${standing.label}. ${summary}`}
             onPress={() => navigation.push('Session', { sessionId: session.id })}
             style={styles.row}
         >

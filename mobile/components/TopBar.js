@@ -32,8 +32,8 @@ const TopBar = ({ title, subtitle, isForm, actions }) => {
                         />
                     )}
                     {isFirst && membership && (
-                        <Tap label="Settings" onPress={() => navigation.navigate('Settings')} style={styles.avatar}>
-                            <Avatar isMe name={membership.name} />
+                        <Tap onPress={() => navigation.navigate('Settings')} style={styles.avatar}>
+                            <Avatar label="Settings" isMe name={membership.name} />
                         </Tap>
                     )}
                 </Row>

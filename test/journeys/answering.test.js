@@ -7,7 +7,7 @@ import { planOuting } from '../support/outing.js';
 
 const { server, phoneOf } = await startJourneys();
 
-test('acceptance 1: a new club’s Home says "No upcoming sessions"', async (context) => {
+test('acceptance 1: a new club\'s Home says "No upcoming sessions"', async (context) => {
     const phone = await phoneOf(context, await (await openClub(server)).addMember());
     await phone.see('No upcoming sessions');
 });
@@ -59,7 +59,7 @@ test('acceptance 11: a coach cancels, and signed-up members are told and see it 
     await phone.see('£3.00 refunded to your balance');
 });
 
-test('a seated rower who can’t make it is told the cost first, and the coach sees the reason and the gap', async (context) => {
+test("a seated rower who can't make it is told the cost first, and the coach sees the reason and the gap", async (context) => {
     const { owner, rower, session, seatRower } = await planOuting(server);
     await rower.answer(session, 'signed_up');
     await seatRower();
@@ -105,11 +105,11 @@ test('the squad chosen in Calendar is remembered and filters Home, and a phone a
     const { club, rower } = await planOuting(server, { title: 'Junior sculling', squad: 'Junior' });
     await club.addSession({ title: 'Senior eight', squad: 'Senior', start: inHours(24 * 40) });
     const phone = await phoneOf(context, rower, { timezoneId: 'America/New_York' });
-    await phone.see(/^Next session: Junior sculling/);
+    await phone.see(/^Junior sculling · until/);
     await phone.openTab('Calendar');
     await phone.choose('Senior');
     await phone.seeNo('Junior sculling');
     await phone.restart();
-    await phone.see(/^Next session: Senior eight/);
+    await phone.see(/^Senior eight · until/);
     await phone.see(/\d\d:\d\d (GMT|BST)$/);
 });

@@ -12,7 +12,7 @@ const { server, phoneOf } = await startJourneys();
 
 const BANNER = 'Visible to club safeguarding officers';
 
-const bubble = (body) => new RegExp(`, \\d\\d:\\d\\d: ${body}$`);
+const bubble = (body) => new RegExp(`: ${body}, \\d\\d:\\d\\d$`);
 
 const write = async (phone, body) => {
     await phone.type('Message', body);
@@ -21,7 +21,7 @@ const write = async (phone, body) => {
 
 const openGeneral = async (phone) => {
     await phone.tap(/^Messages/);
-    await phone.tap(/^General,/);
+    await phone.tap(/^General /);
 };
 
 const loseNextMessage = (phone) =>
@@ -47,11 +47,11 @@ test('acceptance 8: a junior in a channel sees the banner, and an officer reads 
     await write(coach, 'Hopeless today');
 
     await junior.tap('Messages, 1 unread');
-    await junior.tap(/^Junior squad, 1 unread/);
+    await junior.tap(/^Junior squad .* 1 unread$/);
     await junior.see(BANNER);
     await officer.tap('Messages');
     await officer.choose('Oversight');
-    await officer.tap(/^Junior squad,/);
+    await officer.tap(/^Junior squad /);
     await officer.see(bubble('Hopeless today'));
     await write(junior, 'That is unfair');
     await officer.see(bubble('That is unfair'));
@@ -82,7 +82,7 @@ test('acceptance 8: a junior in a channel sees the banner, and an officer reads 
     await officer.seeNo('He says this every week');
 });
 
-test('acceptance 9: a blocked member’s messages disappear for the blocker, until unblocked in Settings', async (context) => {
+test("acceptance 9: a blocked member's messages disappear for the blocker, until unblocked in Settings", async (context) => {
     const people = await gatherClub(context, server, 'jamie', 'isla');
     const [jamie, isla] = await Promise.all([phoneOf(context, people.jamie), phoneOf(context, people.isla)]);
     await say(people.owner.socket, await generalOf(people.owner), 'Welcome');
@@ -93,8 +93,8 @@ test('acceptance 9: a blocked member’s messages disappear for the blocker, unt
     await jamie.tap('Back');
     await jamie.tap('New message');
     await jamie.type('Search members', 'isla');
-    await jamie.seeNo('Message Margaret Ellis');
-    await jamie.tap('Message Isla Grant');
+    await jamie.control(/^Margaret Ellis/).waitFor({ state: 'hidden' });
+    await jamie.tap(/^Isla Grant/);
     await jamie.see('Type below to start.');
 
     await isla.tap('Profile of Jamie Reid');
@@ -145,7 +145,7 @@ test('a thread comes through lost signal, a lost message and a server restart wi
     await phone.see(bubble('Missed 45'));
     await loseNextMessage(phone);
     await phone.tap('Send');
-    await phone.see('You, Sending…: A draft');
+    await phone.see('You: A draft, Sending…');
 
     await server.stop();
     await phone.see('Not sent');

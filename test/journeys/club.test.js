@@ -15,7 +15,7 @@ const tapNotification = async ({ page }, title) => {
     await shown.evaluate((notification) => void notification.press());
 };
 
-test('an owner approves a rower and makes her captain, and her news is pushed to the owner’s phone', async (context) => {
+test("an owner approves a rower and makes her captain, and her news is pushed to the owner's phone", async (context) => {
     const club = await openClub(server, { plan: 'free' });
     const applicant = await club.addApplicant({ name: 'Nina Foster' });
     const [owner, nina] = await Promise.all([phoneOf(context, club.owner), phoneOf(context, applicant)]);

@@ -22,7 +22,7 @@ const typeTest = async (phone, time) => {
     await phone.type('Time', time);
 };
 
-test('acceptance 4: 2000 m in 7:00.0 shows 1:45.0 and 302 watts, and moves the club’s boat', async (context) => {
+test("acceptance 4: 2000 m in 7:00.0 shows 1:45.0 and 302 watts, and moves the club's boat", async (context) => {
     const { phone } = await openErg(context);
     await phone.choose('Globe');
     await phone.tap('Choose a route');
@@ -37,7 +37,7 @@ test('acceptance 4: 2000 m in 7:00.0 shows 1:45.0 and 302 watts, and moves the c
     await phone.see('6% rowed');
 
     await phone.choose('Log');
-    await phone.tap(/^2000 m test, 7:00.0, .*1:45.0 · 302 W/);
+    await phone.tap(/^2000 m test, .*7:00.0, 1:45.0 · 302 W/);
     await phone.tap('Delete');
     await phone.tap('Delete the result');
     await phone.see('No results yet');
@@ -48,11 +48,11 @@ test('acceptance 5: 7:05 after 7:10 earns a PB badge, and 7:05 again does not', 
     await typeTest(phone, '7:05');
     await phone.see('New PB. 5.0 s faster than 7:10.0');
     await phone.tap('Save result');
-    await phone.see(/^2000 m test, 7:05.0, PB,/);
+    await phone.see(/^2000 m test, PB, .*7:05.0/);
 
     await typeTest(phone, '7:05');
     await phone.tap('Save result');
-    await phone.tap(/^2000 m test, 7:05.0, (?!PB)/);
+    await phone.tap(/^2000 m test, (?!PB).*7:05.0/);
     assert.deepEqual(
         (await savedResults()).map((result) => result.isPB),
         [false, true, false],
@@ -63,7 +63,7 @@ test('acceptance 5: 7:05 after 7:10 earns a PB badge, and 7:05 again does not', 
     await phone.tap('Save result');
     await phone.seeNo('Edit result');
     await phone.tap('Back');
-    await phone.see(/^2000 m test, 7:04.9, PB,/);
+    await phone.see(/^2000 m test, PB, .*7:04.9/);
 });
 
 test('acceptance 12: a result logged with no signal is pending, and is sent once after reconnecting', async (context) => {
@@ -76,7 +76,7 @@ test('acceptance 12: a result logged with no signal is pending, and is sent once
     await phone.type('Rest, interval 1', '2:00');
     await phone.tap('Add an interval');
     await phone.tap('Save result');
-    await phone.see(/^2 × 500 m, 3:20.0, Pending/);
+    await phone.see(/^2 × 500 m, Pending.*3:20.0/);
     await phone.restart();
     await phone.openTab('Erg');
     await phone.see('Pending');
@@ -94,7 +94,7 @@ test('acceptance 12: a result logged with no signal is pending, and is sent once
     );
 });
 
-test('a result refused for the phone’s wrong date keeps what was typed, and can be sent again', async (context) => {
+test("a result refused for the phone's wrong date keeps what was typed, and can be sent again", async (context) => {
     const { phone, savedResults } = await openErg(context);
     await phone.page.clock.setSystemTime(inHours(24 * 5));
     await typeTest(phone, '7:00');
@@ -104,7 +104,7 @@ test('a result refused for the phone’s wrong date keeps what was typed, and ca
     await phone.tap('Edit and send again');
     await phone.pick('Date', daysAgo(0));
     await phone.tap('Save result');
-    await phone.control(/^2000 m test, 7:00.0/).waitFor();
+    await phone.control(/^2000 m test, .*7:00.0/).waitFor();
     await phone.seeNo('Edit and send again');
     assert.deepEqual(
         (await savedResults()).map((result) => result.notes),

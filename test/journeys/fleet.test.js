@@ -57,7 +57,7 @@ test('a phone abroad makes and moves a series that keeps club time across both c
     const year = time.at().year() + 1;
     await planWeekly(phone, `${year}-03-10`, `${year}-11-10`);
     await phone.tap('Create 36 sessions');
-    await phone.tap(/^Dawn paddle · \w+ 17 Mar/);
+    await phone.page.getByRole('button', { name: 'Dawn paddle' }).nth(1).click();
     await phone.tap('Edit');
     await phone.pick('Start', '07:15');
     await phone.tap('Save changes');

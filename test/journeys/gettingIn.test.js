@@ -61,7 +61,7 @@ test('a club goes from an empty server to a first sign-up, with one command and 
     await rower.see('Signed up');
 });
 
-test('a session’s link waits for sign-in and the app lock, then opens in its own club', async (context) => {
+test("a session's link waits for sign-in and the app lock, then opens in its own club", async (context) => {
     const first = await planOuting(server, { title: 'Steady state' }, { name: 'Ashcombe RC' });
     const second = await planOuting(server, { title: 'Seat racing' }, { name: 'Wearside BC' });
     const { id } = await first.rower.post('/clubs/join', { code: second.club.joinCode, birthDate: '1990-05-17' });

@@ -91,7 +91,7 @@ test('the reply is lost after the server committed, and the member then changes 
     assert.deepEqual(await chargeStates(), ['refunded']);
 });
 
-test('a Wi-Fi sign-in page is not taken for the club’s reply', async (context) => {
+test("a Wi-Fi sign-in page is not taken for the club's reply", async (context) => {
     const { phone, chargeStates } = await waitingSignUp(context);
     await phone.page.route(
         '**/attendance',
@@ -111,7 +111,7 @@ test('a withdrawal tapped before the start arrives after it', async (context) =>
     await phone.setSignal(true);
     await phone.see('Withdrawn');
     await phone.see('Credit £2.00');
-    await phone.tap(/^Next session/);
+    await phone.tap(/^(On now|Next session)/);
     await phone.see(/after the start, so the £3.00 fee stays/);
     assert.equal((await noticesOf(owner, 'late_withdrawal')).length, 1);
 });
@@ -125,7 +125,7 @@ test('a 401 leads to Sign-in, and what was waiting is sent afterwards', async (c
     await phone.see('Credit £2.00');
 });
 
-test('a second person on the same phone neither sees nor sends the first one’s answer', async (context) => {
+test("a second person on the same phone neither sees nor sends the first one's answer", async (context) => {
     const { phone, club, owner, rower, session } = await waitingSignUp(context);
     await phone.tap('Settings');
     await phone.tap('Sign out');

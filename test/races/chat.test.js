@@ -48,7 +48,7 @@ describe('chat across two server processes', () => {
         }
     });
 
-    test('a reader catching up throughout a rush gets every message once, in the thread’s order', async (context) => {
+    test("a reader catching up throughout a rush gets every message once, in the thread's order", async (context) => {
         const { owner, jamie, isla } = await gatherClub(context, server, 'jamie', 'isla');
         const [general, senders] = [await generalOf(owner), [owner, await viaOther(context, jamie)]];
         const caught = [await say(owner.socket, general, 'Go')];
@@ -89,7 +89,7 @@ describe('chat across two server processes', () => {
         assert.deepEqual(await threadOf(jamie, general, catchUp), ['Slow', 'Quick']);
     });
 
-    test('control: numbered without holding the channel’s lock, the slow message is skipped', async (context) => {
+    test("control: numbered without holding the channel's lock, the slow message is skipped", async (context) => {
         const { owner } = await gatherClub(context, server);
         const general = await generalOf(owner);
         const { lastSeq } = await server.db.row(sql`

@@ -52,7 +52,7 @@ describe('erg races between two server processes', () => {
         assert.equal(await countPBs(owner), 1);
     });
 
-    test('control: without the member’s lock, each of them earns it', async () => {
+    test("control: without the member's lock, each of them earns it", async () => {
         const { owner } = await openClub(server);
         await owner.post('erg-results', twoK(4300));
         const call = {

@@ -103,7 +103,7 @@ describe('races for boats and seats, between two server processes', () => {
         }
     });
 
-    test('control: without the boat’s lock, an unsafe boat stays booked', async () => {
+    test("control: without the boat's lock, an unsafe boat stays booked", async () => {
         const { club, jamie, zoe, addBoat, at } = boathouse;
         const boat = await addBoat('Otter', '4+');
         await server.db.transaction((db) => {

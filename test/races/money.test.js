@@ -59,7 +59,7 @@ describe('races for the same money', () => {
         await assertBooksBalance(server.db);
     });
 
-    test('control: without the member’s lock, two refunds of one charge both pay out', async () => {
+    test("control: without the member's lock, two refunds of one charge both pay out", async () => {
         const { club, subs, markPaid, creditAndOwed } = await raiseSubs(server);
         await markPaid(subs);
         let haveRead = 0;

@@ -11,6 +11,9 @@ if (!TEST_SCRATCH) throw new Error('Run this with "node test/run.js FILE", which
 
 export const onPostgres = Boolean(TEST_POSTGRES_URL);
 
+/** The options of a test that takes too long for `npm test`. */
+export const SLOW = { skip: !onPostgres && 'runs with the PostgreSQL tests' };
+
 export const scratchPath = (name = randomUUID()) => join(TEST_SCRATCH, name);
 
 /** The setting for an empty database of the kind that this run uses. */

@@ -1,16 +1,14 @@
 import assert from 'node:assert/strict';
-import { execFile } from 'node:child_process';
 import { test } from 'node:test';
-import { promisify } from 'node:util';
 import { openAccount } from '../../dev/openClub.js';
-import { CLI, spawnServer } from '../../dev/spawnServer.js';
+import { spawnServer } from '../../dev/spawnServer.js';
 import { assertRefused } from '../support/checks.js';
+import { stakeboat } from '../support/commandLine.js';
 import { emptyDatabase } from '../support/server.js';
 
 test('the operator’s commands work before the server starts and while it runs', async (context) => {
     const env = await emptyDatabase();
-    const club = async (...words) =>
-        JSON.parse((await promisify(execFile)(process.execPath, [CLI, 'club', ...words, '--json'], { env })).stdout);
+    const club = async (...words) => JSON.parse(await stakeboat(env, 'club', ...words, '--json'));
 
     const first = await club('create', '--name', 'Millbeck RC', '--time-zone', 'europe/dublin');
     const server = await spawnServer(env);

@@ -6,7 +6,7 @@ export const checkAppleIdentity = async ({ gateways: { apple }, log, body }) => 
     if (!apple) throw new Refusal('not_set_up', 'Sign in with Apple is not set up on this server.');
 
     const identity = await apple.identify(body.identityToken, body.nonce).catch((err) => {
-        log.warn({ err }, 'Apple’s keys are out of reach');
+        log.warn({ err }, "Apple's keys are out of reach");
         throw new Refusal('unavailable', 'We could not reach Apple. Try again in a moment.');
     });
     if (!identity) throw new Refusal('wrong_credentials', 'Apple did not confirm who you are. Try again.');

@@ -14,7 +14,7 @@ export const tellCoachesOfAbsences = (db, changes) => {
         [...new Set(sessions)].map(({ id, coachId, title, start, timeZone, unavailableCount }) => ({
             memberId: coachId,
             kind: 'session_absences',
-            title: unavailableCount === 0 ? 'No absences now' : `${counted(unavailableCount, 'member')} can’t make it`,
+            title: unavailableCount === 0 ? 'No absences now' : `${counted(unavailableCount, 'member')} can't make it`,
             body: `${title}, ${clubTime(timeZone).dayAndClock(start)}`,
             subject: { sessionId: id },
             slot: `absences:${id}`,
@@ -31,7 +31,7 @@ export const tellTreasurersOfDelay = async (db, { session, member, charge, reque
         treasurers.map((treasurer) => ({
             memberId: treasurer.id,
             kind: 'late_withdrawal',
-            title: `${member.name}’s withdrawal arrived late`,
+            title: `${member.name}'s withdrawal arrived late`,
             body:
                 `They withdrew from ${session.title} on ${dayAndClock(request.tappedAt)}, before it started, but that ` +
                 `reached the club on ${dayAndClock(now)}. The ${pounds(charge.amountPence)} fee stays unless you give it back.`,

@@ -149,7 +149,7 @@ test('a reason is seen only by its member and those who manage sessions', async 
     assertRefused(await rower.answer(session, 'unavailable', { reason: 'x'.repeat(281) }), 400, 'invalid');
 });
 
-test('the coach has one notice of a session’s absences, updated in place', async () => {
+test("the coach has one notice of a session's absences, updated in place", async () => {
     const { club, owner, rower, session } = await outing();
     await rower.answer(session, 'unavailable');
     const [first] = await noticesOf(owner, 'session_absences');
@@ -157,7 +157,7 @@ test('the coach has one notice of a session’s absences, updated in place', asy
     const notices = await noticesOf(owner, 'session_absences');
     assert.deepEqual(
         notices.map(({ id, title }) => [id, title]),
-        [[first.id, '2 members can’t make it']],
+        [[first.id, "2 members can't make it"]],
     );
 });
 
@@ -195,7 +195,7 @@ test('a replaced answer that had already arrived is overwritten', async () => {
     );
 });
 
-test('an answer commits with all of its effects or none, and fails nobody else’s', async () => {
+test("an answer commits with all of its effects or none, and fails nobody else's", async () => {
     const { rower, session, seatRower } = await outing();
     const bystander = await outing();
     await rower.answer(session, 'signed_up');
@@ -218,7 +218,7 @@ test('an answer commits with all of its effects or none, and fails nobody else�
     assert.equal((await rower.answer(session, 'withdrawn', { key })).body.balancePence, 500);
 });
 
-test('applicants and other clubs’ members cannot answer', async () => {
+test("applicants and other clubs' members cannot answer", async () => {
     const { club, session } = await outing();
     for (const outsider of [await club.addApplicant(), (await openClub(server)).owner]) {
         assertRefused(await outsider.answer(session, 'unavailable'), 404, 'not_found');
@@ -233,7 +233,7 @@ test('a removed member is withdrawn and refunded from sessions still to come', a
     assertRefused(await rower.answer(session, 'signed_up'), 404, 'not_found');
 });
 
-test('the club’s phones hear that a session changed, and no one else’s do', async (context) => {
+test("the club's phones hear that a session changed, and no one else's do", async (context) => {
     const { club, owner, rower, session } = await outing();
     const outsider = await connectSocket(context, server.url, await club.addApplicant());
     const phone = await connectSocket(context, server.url, owner);

@@ -128,7 +128,7 @@ test('the list previews the latest message and counts what others sent since the
     assert.equal((await listedChannel(isla, dm)).unreadCount, 1);
 });
 
-test('blocking hides a member’s messages from threads, previews, counts and the socket, until undone', async (context) => {
+test("blocking hides a member's messages from threads, previews, counts and the socket, until undone", async (context) => {
     const { owner, jamie, isla } = await gatherClub(context, server, 'jamie', 'isla');
     const general = await generalOf(owner);
     await say(jamie.socket, general, 'Before');
@@ -206,7 +206,7 @@ test('a member removed while connected hears and sends no more, and returns to n
     assert.equal(await listedChannel(jamie, committee), undefined);
 });
 
-test('nothing of one club’s chat can be reached from another club', async (context) => {
+test("nothing of one club's chat can be reached from another club", async (context) => {
     const [{ owner }, { owner: stranger }] = [await gatherClub(context, server), await gatherClub(context, server)];
     const general = await generalOf(owner);
     const message = await say(owner.socket, general, 'Ours');

@@ -11,7 +11,7 @@ import { messageView } from './views.js';
 
 const PUSHED_CHARACTERS = 200;
 
-const idReused = () => new Refusal('key_reused', 'This message’s id was already used for another.');
+const idReused = () => new Refusal('key_reused', "This message's id was already used for another.");
 
 const pushOf = (channel, { authorName, body }) => {
     const opening = [...body.trim()].slice(0, PUSHED_CHARACTERS).join('');

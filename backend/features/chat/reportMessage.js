@@ -13,7 +13,7 @@ import { idsOf, listOfficersBut } from './safeguards.js';
 // Each report is e-mailed to every officer.
 const REPORTS_AN_HOUR = 60;
 
-const OFFICERS_TOLD = 'The club’s safeguarding officers have been told.';
+const OFFICERS_TOLD = "The club's safeguarding officers have been told.";
 const NOBODY_TO_TELL =
     'Your report is kept, but the club has no safeguarding officer who may read it. Please contact your governing body.';
 

@@ -19,7 +19,7 @@ const server = await startTestServer();
 const report = (member, message, reason = 'Unkind') =>
     member.socket.emitWithAck('message:report', { messageId: message.id, reason });
 
-test('an officer reads a junior’s channel from outside, live, and cannot post in it', async (context) => {
+test("an officer reads a junior's channel from outside, live, and cannot post in it", async (context) => {
     const { coach, officer, junior, jamie } = await gatherClub(context, server, 'coach', 'officer', 'junior', 'jamie');
     const channel = await makeChannel(coach, 'Juniors', [junior, jamie]);
     assert.equal((await officer.socket.emitWithAck('join', channel.id)).ok, true);
@@ -146,7 +146,7 @@ test('blocking hides nothing from oversight, even in a channel that the officer 
     assertRefused(await coach.try.get(`channels/${general.id}/messages?view=oversight`), 403, 'not_allowed');
 });
 
-test('an officer’s own conversations and oversight are listed together or apart, latest first', async (context) => {
+test("an officer's own conversations and oversight are listed together or apart, latest first", async (context) => {
     const { owner, coach, junior, jamie } = await gatherClub(context, server, 'coach', 'junior', 'jamie');
     for (const channel of [await openDm(junior, coach), await generalOf(junior), await openDm(junior, jamie)]) {
         await say(junior.socket, channel, 'Hello');

@@ -23,7 +23,7 @@ const flagToOfficers = async (db, channel, people, officers) => {
     if (officers.length === 0) {
         throw new Refusal(
             'no_officer',
-            'An adult and a junior can talk alone only while someone else is a safeguarding officer. Ask the club’s owner to appoint one.',
+            "An adult and a junior can talk alone only while someone else is a safeguarding officer. Ask the club's owner to appoint one.",
         );
     }
     const flaggedPair = pairOf(idsOf(people));

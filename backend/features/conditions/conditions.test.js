@@ -60,7 +60,7 @@ test('many phones opening Home at once make one call to each service', async () 
     assert.deepEqual([river.requests.length, weather.requests.length], [1, 1]);
 });
 
-test('a new gauge never shows the old one’s level, and an old reading is stale', async () => {
+test("a new gauge never shows the old one's level, and an old reading is stale", async () => {
     const { owner } = await openClub(server, { gaugeStationId: '2200TH' });
     await readingOf(owner, 'river');
     await owner.patch('', { gaugeStationId: '7001' });

@@ -100,7 +100,7 @@ test('a boat changes class only while its crews still fit', async () => {
     assertRefused(await owner.try.patch(`boats/${tern.id}`, { class: '1x' }), 400, 'invalid');
 });
 
-test('crews need the role, and another club’s are not found', async () => {
+test("crews need the role, and another club's are not found", async () => {
     const { jamie, wren, session, seat } = await planCrews();
     const { body: crew } = await seat(session, wren, [jamie]);
     const other = await openClub(server);

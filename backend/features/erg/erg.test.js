@@ -106,7 +106,7 @@ describe('the log', () => {
         );
     });
 
-    test('a member’s results are theirs alone, even from the owner', async () => {
+    test("a member's results are theirs alone, even from the owner", async () => {
         const club = await openClub(server);
         const { id } = await (await club.addMember()).post('erg-results', twoK(4200));
         for (const method of ['get', 'patch', 'delete']) {

@@ -40,7 +40,7 @@ test('a clash names the time that is taken, and a booking may start as another e
     assert.deepEqual(await bookingStatuses(zoe, wren), ['booked', 'booked']);
 });
 
-test('booking needs the club’s setting, a bookable boat and an end to come within 14 days', async () => {
+test("booking needs the club's setting, a bookable boat and an end to come within 14 days", async () => {
     const { owner, jamie, addBoat, book } = await openBoathouse(server);
     for (const [from, to] of [
         [-3, -1],
@@ -120,7 +120,7 @@ test('a minor report shows once it has its photo, and leaves the boat available'
     assert.deepEqual([status, openReportCount], ['available', 1]);
 });
 
-test('a captain’s edit recalls whoever is out and tells coaches, and returning changes no status', async () => {
+test("a captain's edit recalls whoever is out and tells coaches, and returning changes no status", async () => {
     const { club, owner, jamie, zoe, wren, book, seat } = await openBoathouse(server);
     const session = await club.addSession({ coachId: zoe.id });
     await seat(session, wren, []);
@@ -194,7 +194,7 @@ test('a file that is not a picture, or is over 20 MB or 64 megapixels, is refuse
     assert.equal((await sendPhoto(jamie, report, paddedTo(20 * 2 ** 20))).status, 200);
 });
 
-test('another club’s boats, bookings and reports are not found', async () => {
+test("another club's boats, bookings and reports are not found", async () => {
     const { jamie, wren, book } = await openBoathouse(server);
     const [{ body: booking }, report] = [await book(jamie, 1, 2), await startReport(jamie, wren)];
     const { owner: outsider } = await openClub(server);

@@ -74,7 +74,7 @@ export const receivePhoto = async ({ db, account, params, request }) => {
     const report = found(await findReportFor(db, account.id, params.id), 'damage report');
     const { member, club } = found(await findMembership(db, account.id, report.clubId), 'damage report');
     if (report.reporterId !== member.id && !may(member, 'fleet.manage')) {
-        throw notAllowed('Only its reporter or a fleet manager adds a report’s photo.');
+        throw notAllowed("Only its reporter or a fleet manager adds a report's photo.");
     }
     return { club, photo: await withinAllowance(account, () => readUpload(request).then(shrink)) };
 };

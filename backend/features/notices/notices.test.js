@@ -75,7 +75,7 @@ test('a cancellation reaches the inbox, the socket, the phone and the mailbox', 
     assert.deepEqual([repeats, await mailTo(owner)], [[], []]);
 });
 
-test('a title stays text in a mail’s subject', async () => {
+test("a title stays text in a mail's subject", async () => {
     const { rower, cancel } = await signedUp({ title: 'Pairs\r\nBcc: other@example.com' });
     await cancel();
     assert.match((await mailTo(rower))[0].subject, /^Cancelled: Pairs\s+Bcc: other@example.com/);
@@ -120,7 +120,7 @@ test('a notice whose transaction fails is neither kept nor delivered', async () 
     assert.deepEqual([await mailTo(owner), await noticesOf(owner, 'payment_reminder')], [[], []]);
 });
 
-test('a toggle silences its own topic’s push and mail, never the inbox', async () => {
+test("a toggle silences its own topic's push and mail, never the inbox", async () => {
     const { owner, rower, cancel } = await signedUp();
     const phone = await enrol(rower);
     const mute = (topic, muted) => rower.put('/me/notice-settings', { topic, muted });
@@ -133,7 +133,7 @@ test('a toggle silences its own topic’s push and mail, never the inbox', async
     assert.equal((await noticesOf(rower, 'session_cancelled')).length, 1);
 });
 
-test('a phone’s push token ends with its sign-in, and the account’s other phones carry on', async () => {
+test("a phone's push token ends with its sign-in, and the account's other phones carry on", async () => {
     const { owner, addMember } = await openClub(server);
     const rower = await addMember();
     const second = apiClient(
@@ -146,7 +146,7 @@ test('a phone’s push token ends with its sign-in, and the account’s other ph
     assert.deepEqual([titlesOf(await phone()), titlesOf(await tablet())], [[], ['Landing stage']]);
 });
 
-test('a phone that changes hands hears only its new holder’s clubs', async () => {
+test("a phone that changes hands hears only its new holder's clubs", async () => {
     const [first, second] = await Promise.all([openClub(server), openClub(server)]);
     await enrol(await first.addMember(), 'handed-on');
     const applicant = await second.addApplicant();

@@ -9,7 +9,7 @@ export const requireCharges = async (db, club, ids, payer) => {
     const charges = await findCharges(db, club, ids);
     if (charges.length < ids.length) throw notFound('charge');
     const areAllOf = (memberId) => charges.every((charge) => charge.memberId === memberId);
-    if (payer && !areAllOf(payer.id)) throw notAllowed('This charge is another member’s.');
+    if (payer && !areAllOf(payer.id)) throw notAllowed("This charge is another member's.");
     if (!areAllOf(charges[0].memberId)) throw invalid({ chargeIds: 'Choose the charges of one member.' });
     return charges;
 };

@@ -57,7 +57,7 @@ test('a charge reads as overdue from the day after its due date', async () => {
     assert.equal((await raise({ dueDate: time.day(inHours(-24)) })).status, 'overdue');
 });
 
-test('it is the club’s own date that makes a charge overdue', async () => {
+test("it is the club's own date that makes a charge overdue", async () => {
     const { club, rower, raise } = await raiseSubs(server, { timeZone: 'Etc/GMT+12' });
     assert.equal((await raise({ dueDate: clubTime('Etc/GMT+12').day(inHours(1)) })).status, 'due');
     await club.owner.patch('', { timeZone: 'Etc/GMT-14' });
@@ -162,7 +162,7 @@ test('money in and out goes on the statement with its note, and the member is to
     assert.deepEqual(await titlesFor(rower, 'payment_update'), ['£2.00 taken from your credit']);
 });
 
-test('a past member’s credit can be paid back under their own name, but never below 0', async () => {
+test("a past member's credit can be paid back under their own name, but never below 0", async () => {
     const { treasurer, rower } = await raiseSubs(server);
     await rower.delete('/me');
     const payBack = (amountPence) =>
@@ -246,7 +246,7 @@ test('a late withdrawal is listed with both times until its fee is refunded or k
     assert.equal((await rower.get('ledger')).items[0].sessionStart, start);
 });
 
-test('when a session’s fee changes, the member’s phone is told to read the session and their money', async (context) => {
+test("when a session's fee changes, the member's phone is told to read the session and their money", async (context) => {
     const { owner, rower, session } = await planOuting(server);
     const socket = await connectSocket(context, server.url, rower);
     await rower.answer(session, 'signed_up');

@@ -23,7 +23,7 @@ test('sessions are listed by overlap, in order of start, a page at a time', asyn
     assertRefused(await club.owner.try.get('sessions?cursor=nonsense'), 400, 'invalid');
 });
 
-test('a squad keeps one spelling, and its filter keeps the whole club’s sessions', async () => {
+test("a squad keeps one spelling, and its filter keeps the whole club's sessions", async () => {
     const club = await openClub(server);
     for (const [index, squad] of ['Senior', ' senior ', 'Junior', ''].entries()) {
         await club.addSession({ title: `Outing ${index}`, squad, start: inHours(index + 1) });

@@ -10,7 +10,7 @@ const inAccount = (row, heading) => ({
     as: 'jamie',
     go: async (phone) => {
         await phone.tap('Settings');
-        await phone.tap(/^Account/);
+        await phone.tap(/@/);
         if (row) await phone.tap(row);
         await phone.see(heading);
     },

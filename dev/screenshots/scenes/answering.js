@@ -30,7 +30,7 @@ export default {
     'calendar-week': { as: 'owen', go: (phone) => phone.openTab('Calendar').then(() => phone.choose('Week')) },
     session: onSession('zoe', 'eight', (phone) => phone.see("You're in seat 6")),
     withdraw: onSession('zoe', 'eight', tapping('Withdraw')),
-    attendees: onSession('zoe', 'eight', tapping('See everyone who is signed up')),
+    attendees: onSession('zoe', 'eight', tapping(/ others$/)),
     full: onSession('jamie', 'full', (phone) => phone.see('Stroke')),
     unavailable: onSession('jamie', 'steady', (phone) => phone.tap("Can't make it").then(() => phone.choose('Away'))),
     short: onSession('meg', 'steady', (phone) => phone.tap('Sign up').then(() => phone.see('Top up'))),

@@ -9,8 +9,8 @@ const inMessages = (as, then) => ({
 
 const inThread = (as, name, then) =>
     inMessages(as, async (phone) => {
-        await phone.tap(new RegExp(`^${name},`));
-        await phone.see(/^[\w ]+, \d\d:\d\d: /);
+        await phone.tap(new RegExp(`^${name} `));
+        await phone.see(/^[\w ]+: .*, \d\d:\d\d$/);
         await then?.(phone);
     });
 

@@ -1,5 +1,3 @@
-import { openClub } from '../../openClub.js';
-import { signInAs } from '../../preview/page/controls.js';
 import { openSession, scrollTo } from '../moves.js';
 
 /** From the Club tab, taps each control in turn, then waits for the last of `steps` to be on screen. */
@@ -16,19 +14,7 @@ const inAdmin = (...steps) => fromClubTab('margaret', /^Club admin/, ...steps);
 const inSettings = (...steps) => inAdmin(/^Club settings/, ...steps);
 const onProfile = (name, ...steps) => fromClubTab('margaret', /^Members/, name, ...steps);
 
-const inNewClub = (then) => ({
-    go: async (phone, { server }) => {
-        const { owner } = await openClub(server, { name: 'Millbeck RC', plan: 'free', owner: { name: 'Ruth Hale' } });
-        const kept = {};
-        signInAs(
-            { setItem: (slot, value) => (kept[slot] = value) },
-            { ...(await owner.get('/me')), token: owner.token },
-        );
-        await phone.page.evaluate((items) => void Object.assign(localStorage, items), kept);
-        await phone.restart();
-        await then(phone);
-    },
-});
+const inNewClub = (go) => ({ as: 'ruth', go });
 
 export default {
     tab: fromClubTab('jamie', 'Share link'),

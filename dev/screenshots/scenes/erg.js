@@ -32,7 +32,7 @@ const atSea = (routeId, share, more) => {
 };
 
 const typeTest = [tap('New result'), choose('Test'), type('Time', '7000')];
-const openTest = tap(/^2000 m test, 7:10.0/);
+const openTest = tap(/^2000 m test, .*7:10.0/);
 const openLogbook = [tap('Settings'), tap(/^Concept2 logbook/)];
 const home = (phone) => phone.openTab('Home');
 const globe = choose('Globe');

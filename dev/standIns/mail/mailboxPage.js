@@ -12,6 +12,6 @@ const letter = ({ to, subject, text }) =>
 
 export const mailboxPage = (messages) => `<!doctype html><html lang="en-GB"><meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1"><title>Demo mailbox</title><style>${STYLE}</style>
-    <h1>Demo mailbox</h1><p>All that the demo’s server has mailed, newest first. <a href="/">Look again</a></p>
+    <h1>Demo mailbox</h1><p>All that the demo's server has mailed, newest first. <a href="/">Look again</a></p>
     ${messages.map(letter).reverse().join('') || '<article>Nothing yet. Cancel a session, or ask for a reset code.</article>'}
     </html>`;

@@ -31,7 +31,7 @@ test('a full session cannot be joined but can be declined', async () => {
     expect(await button("Can't make it")).toBeEnabled();
 });
 
-test('the Withdraw sheet promises what was paid, not today’s fee', async () => {
+test("the Withdraw sheet promises what was paid, not today's fee", async () => {
     await show(signedUp);
     fireEvent.press(await button('Withdraw'));
     expect(screen.getByText('£2.50 returns to your balance')).toBeOnTheScreen();

@@ -25,7 +25,7 @@ const BlockedMembersScreen = () => {
                     <EmptyState
                         icon="ban"
                         title="You have blocked nobody"
-                        text="To stop seeing someone’s messages, open their profile and choose Block."
+                        text="To stop seeing someone's messages, open their profile and choose Block."
                     />
                 }
             />

@@ -12,7 +12,7 @@ const Bubble = ({ message, isMine, isSending, hasFailed, opensRun, closesRun, on
 
     return (
         <Tap
-            label={`${isMine ? 'You' : message.authorName}, ${when}: ${message.body}`}
+            label={`${isMine ? 'You' : message.authorName}: ${message.body}, ${when}`}
             accessibilityHint={isMine ? 'Offers to copy it' : 'Offers to copy or report it'}
             onPress={onPress}
             onLongPress={onPress}

@@ -36,11 +36,10 @@ const ConversationRow = ({ channel }) => {
     const isUnread = unreadCount > 0;
     const preview = previewOf(channel, memberId);
     const when = time.day(activeAt) === time.day() ? time.clock(activeAt) : dayInWords(activeAt, time);
-    const spoken = [name, isUnread && `${unreadCount} unread`, overseen && 'visible to officers', when, preview];
 
     return (
         <Card
-            label={spoken.filter(Boolean).join(', ')}
+            accessibilityHint={overseen ? 'Visible to officers' : undefined}
             onPress={() => navigation.navigate('Thread', { channelId: channel.id })}
             style={styles.card}
         >

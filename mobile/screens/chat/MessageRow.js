@@ -42,11 +42,10 @@ const MessageRow = ({ message, opensDay, opensRun, closesRun, namesAuthor, onCho
                     <View style={styles.gutter}>
                         {closesRun && (
                             <Tap
-                                label={`Profile of ${authorName}`}
                                 onPress={() => navigation.navigate('Member', { memberId: authorId })}
                                 style={styles.avatar}
                             >
-                                <Avatar name={authorName} />
+                                <Avatar label={`Profile of ${authorName}`} name={authorName} />
                             </Tap>
                         )}
                     </View>

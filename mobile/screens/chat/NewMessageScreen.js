@@ -20,7 +20,7 @@ const NewMessageScreen = ({ navigation }) => {
                 renderMember={({ id }, row) => (
                     <ListRow
                         {...row}
-                        label={`Message ${row.title}`}
+                        accessibilityHint="Opens your direct messages"
                         disabled={isPending}
                         trailing={isPending && id === chosenId && <ActivityIndicator color={violet} aria-hidden />}
                         onPress={() => findDm(id, { onSuccess })}

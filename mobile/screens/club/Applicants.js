@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ageOn } from '../../../rules/permissions';
 import Avatar from '../../components/Avatar';
 import Button from '../../components/Button';
@@ -12,15 +12,15 @@ import Tap from '../../components/Tap';
 import { useClubScope } from '../../src/context/MembershipContext';
 import { useMembers } from '../../src/hooks/club';
 import ApplicantDecision from './ApplicantDecision';
+import { useIsNarrow } from '../../src/hooks/useIsNarrow';
 
 const AT_FIRST = 5;
 const MORE = 50;
-const WIDTH_FOR_AVATAR = 360;
 
 const Applicant = ({ applicant }) => {
     const navigation = useNavigation();
     const { time } = useClubScope();
-    const { width, fontScale } = useWindowDimensions();
+    const isNarrow = useIsNarrow();
     const { id, name, birthDate, isJunior } = applicant;
     const age = ageOn(birthDate, time.day());
     return (
@@ -28,7 +28,7 @@ const Applicant = ({ applicant }) => {
             <Tap onPress={() => navigation.navigate('Member', { memberId: id })} style={styles.who}>
                 <ListRow
                     bare
-                    leading={width / fontScale >= WIDTH_FOR_AVATAR && <Avatar name={name} size={36} />}
+                    leading={!isNarrow && <Avatar name={name} size={36} />}
                     title={name}
                     detail={isJunior ? `Junior, aged ${age}` : `Aged ${age}`}
                 />

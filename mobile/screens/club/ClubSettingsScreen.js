@@ -56,7 +56,7 @@ const ClubSettingsScreen = ({ navigation, route }) => {
                                 icon="wallet-outline"
                                 tone="green"
                                 title="Charge per outing"
-                                detail="Fees come out of members’ credit as they sign up"
+                                detail="Fees come out of members' credit as they sign up"
                                 value={club.perOutingBilling}
                                 onSave={(perOutingBilling) => change.mutateAsync({ perOutingBilling })}
                             />

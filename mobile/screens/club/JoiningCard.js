@@ -10,6 +10,7 @@ import Hero from '../../components/Hero';
 import Sheet from '../../components/Sheet';
 import Tap from '../../components/Tap';
 import { joiningLink, shareJoiningLink } from '../../src/services/share';
+import { useIsNarrow } from '../../src/hooks/useIsNarrow';
 import { brand, GAP, radius } from '../../src/theme';
 
 // Black on white in both themes, which is what cameras read best.
@@ -21,18 +22,24 @@ const Code = ({ club, size }) => (
 
 const JoiningCard = ({ club }) => {
     const [isEnlarged, setEnlarged] = useState(false);
+    const isNarrow = useIsNarrow();
     return (
         <>
             <Hero style={styles.card}>
                 <Tap label="Enlarge the QR code" onPress={() => setEnlarged(true)}>
-                    <Code club={club} size={100} />
+                    <Code club={club} size={isNarrow ? 84 : 100} />
                 </Tap>
                 <Column fill gap={8}>
                     <Column>
                         <AppText size="caps" tone="onColour">
                             Joining code
                         </AppText>
-                        <AppText size="heading" tone="onColour" lines={1} adjustsFontSizeToFit>
+                        <AppText
+                            size={isNarrow ? 'subheading' : 'heading'}
+                            tone="onColour"
+                            lines={1}
+                            adjustsFontSizeToFit
+                        >
                             {club.joinCode}
                         </AppText>
                         <AppText size="small" tone="onColour">

@@ -29,7 +29,7 @@ const MemberCount = ({ club: { plan, memberCount }, onPress }) => {
                     />
                 )}
                 <AppText size="small" tone="second">
-                    {isFree ? roomInWords : 'The club’s plan has no limit'}
+                    {isFree ? roomInWords : "The club's plan has no limit"}
                 </AppText>
             </Column>
         </Card>

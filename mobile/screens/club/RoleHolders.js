@@ -25,7 +25,7 @@ const RoleHolders = ({ role }) => {
                                 icon="person-outline"
                                 tone="second"
                                 title="Nobody yet"
-                                detail="Roles are given on a member’s profile"
+                                detail="Roles are given on a member's profile"
                             />
                         )}
                     </RowGroup>

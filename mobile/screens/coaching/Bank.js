@@ -33,8 +33,13 @@ const Bank = ({ people, signedUpCount, seating }) => {
         const spot = { memberId: person.id };
         return (
             <Draggable key={person.id} inRow item={person} dragging={dragging}>
-                <Tap label={`${person.name}${isHeld(spot) ? ', chosen' : ''}`} onPress={() => tap(spot)}>
-                    <NameTag person={person} isLit={isHeld(spot)} isFaded={dragging.carried?.id === person.id} />
+                <Tap onPress={() => tap(spot)}>
+                    <NameTag
+                        label={`${person.name}${isHeld(spot) ? ', chosen' : ''}`}
+                        person={person}
+                        isLit={isHeld(spot)}
+                        isFaded={dragging.carried?.id === person.id}
+                    />
                 </Tap>
             </Draggable>
         );

@@ -109,7 +109,6 @@ const CrewBuilder = ({ session, boats }) => {
                         <>
                             <RowGroup>
                                 <ListRow
-                                    label={`Change the boat, ${boat.name}`}
                                     leading={<ClassTile boatClass={boat.class} />}
                                     title={boat.name}
                                     detail={session.title}

@@ -1,16 +1,14 @@
-import { useWindowDimensions } from 'react-native';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import Column from '../../components/Column';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import { useClubScope } from '../../src/context/MembershipContext';
+import { useIsNarrow } from '../../src/hooks/useIsNarrow';
 import { radius, themedStyles, tint } from '../../src/theme';
 
 export const TAG_HEIGHT = 46;
 export const TAG_WIDTH = 114;
-
-const ROOM_FOR_A_FACE = 350;
 
 const lookOf = ({ person, isLit, isMe }) => {
     if (isLit) return { surface: 'lit', tone: 'blue', icon: 'checkmark-circle' };
@@ -19,22 +17,28 @@ const lookOf = ({ person, isLit, isMe }) => {
 };
 
 /** A person, or with none an empty place. It `isLit` while chosen or under a drag. */
-const NameTag = ({ person, title, note, isLit, isFaded, style }) => {
+const NameTag = ({ person, label, title, note, isLit, isFaded, style }) => {
     const styles = useStyles();
-    const { width, fontScale } = useWindowDimensions();
+    const isNarrow = useIsNarrow();
     const isMe = person?.id === useClubScope().memberId;
     const { surface, tone, icon } = lookOf({ person, isLit, isMe });
-    const hasRoom = !note || width / fontScale > ROOM_FOR_A_FACE;
+    const hasRoom = !note || !isNarrow;
 
     return (
-        <Row gap={6} style={[styles.tag, styles[surface], isFaded && styles.faded, style]}>
+        <Row
+            role="img"
+            aria-label={label ?? person.name}
+            gap={6}
+            style={[styles.tag, styles[surface], isFaded && styles.faded, style]}
+        >
             {hasRoom &&
+                !isFaded &&
                 (icon ? (
                     <Icon name={icon} size={22} tone={tone} />
                 ) : (
                     <Avatar name={person.name} isMe={isMe} size={28} />
                 ))}
-            <Column fill>
+            <Column fill style={isFaded && styles.away}>
                 <AppText size="label" tone={tone} lines={1} maxFontSizeMultiplier={1.3}>
                     {title ?? (isMe ? 'You' : (person?.shortName ?? 'Empty'))}
                 </AppText>
@@ -61,7 +65,8 @@ const useStyles = themedStyles((colours) => ({
     empty: { borderStyle: 'dashed', borderColor: colours.amber },
     mine: { borderColor: colours.violet },
     lit: { borderWidth: 2, paddingHorizontal: 6, borderColor: colours.blue, backgroundColor: tint(colours.blue) },
-    faded: { opacity: 0.3 },
+    faded: { borderStyle: 'dashed', borderColor: colours.outline },
+    away: { opacity: 0 },
 }));
 
 export default NameTag;

@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { BOAT_CLASSES } from '../../../rules/boats';
 import { seatName } from '../../../rules/crews';
 import AppText from '../../components/AppText';
@@ -6,12 +6,11 @@ import Card from '../../components/Card';
 import Row from '../../components/Row';
 import Shell from '../../components/Shell';
 import Tap from '../../components/Tap';
+import { useIsNarrow } from '../../src/hooks/useIsNarrow';
 import { GAP, themedStyles, tint } from '../../src/theme';
 import { SHELL_HEIGHT, SHELL_WIDTH, shellGeometry } from '../../src/utils/shellGeometry';
 import Draggable from './Draggable';
 import NameTag, { TAG_HEIGHT } from './NameTag';
-
-const ROOMY = 375;
 
 // A sweep oar's blade lies a little astern of its seat.
 const OAR_SWEEP = 8;
@@ -19,12 +18,9 @@ const OAR_SWEEP = 8;
 const Place = ({ spot, name, person, seating: { dragging, isHeld, tap }, style }) => {
     const isOver = dragging.over === spot.seat;
     const button = (
-        <Tap
-            label={`${name}: ${person?.name ?? 'empty'}${isHeld(spot) ? ', chosen' : ''}`}
-            accessibilityHint="Choose a person and a seat to put them together"
-            onPress={() => tap(spot)}
-        >
+        <Tap accessibilityHint="Choose a person and a seat to put them together" onPress={() => tap(spot)}>
             <NameTag
+                label={`${name}: ${person?.name ?? 'empty'}${isHeld(spot) ? ', chosen' : ''}`}
                 person={person}
                 title={isOver ? (person ? 'Swap' : 'Drop') : undefined}
                 note={name}
@@ -49,7 +45,7 @@ const Place = ({ spot, name, person, seating: { dragging, isHeld, tap }, style }
 /** The shell with its bow at the top, and each name at the end of its oar. */
 const SeatingPlan = ({ crew, boatClass, people, seating }) => {
     const styles = useStyles();
-    const scale = useWindowDimensions().width < ROOMY ? 0.96 : 1.06;
+    const scale = useIsNarrow() ? 0.96 : 1.06;
     const { sculling } = BOAT_CLASSES[boatClass];
     const { dragging, held } = seating;
 

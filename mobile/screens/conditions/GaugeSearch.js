@@ -37,7 +37,7 @@ const GaugeSearch = ({ club }) => {
                 label="Station name, id or link"
                 icon="search"
                 placeholder="Kingston"
-                hint="You can paste a station’s link from check-for-flooding.service.gov.uk."
+                hint="You can paste a station's link from check-for-flooding.service.gov.uk."
                 autoCapitalize="none"
                 autoCorrect={false}
                 enterKeyHint="search"
@@ -50,7 +50,7 @@ const GaugeSearch = ({ club }) => {
                     isNews
                     tone="amber"
                     title="No station found"
-                    text="Try part of its name. The Environment Agency’s gauges cover England."
+                    text="Try part of its name. The Environment Agency's gauges cover England."
                 />
             )}
             {stations?.length > 0 && (

@@ -21,7 +21,7 @@ const MembershipRow = ({ membership: { clubId, clubName, status, roles } }) => {
             detail={rolesInWords(roles)}
             {...(isOpen
                 ? { trailing: <Pill icon="checkmark-circle" tone="blue" label="Current" /> }
-                : { label: `Open ${clubName}`, onPress: () => switchClub(clubId) })}
+                : { accessibilityHint: 'Opens this club', onPress: () => switchClub(clubId) })}
         />
     );
 };

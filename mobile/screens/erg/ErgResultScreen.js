@@ -17,7 +17,7 @@ const ResultActions = ({ result, removal, navigation }) => {
     const [isAsking, setAsking] = useState(false);
     const holders = [
         'your log',
-        result.challengeId && 'the club’s metres',
+        result.challengeId && "the club's metres",
         result.logbookId && 'your Concept2 logbook',
     ];
 

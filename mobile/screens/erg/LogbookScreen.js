@@ -16,7 +16,7 @@ const NotConnected = () => {
             icon="cloud-upload-outline"
             tone="blue"
             title="Connect your Concept2 logbook"
-            text="Type a result once, and it goes there too. You sign in on Concept2’s own page, so Stakeboat never sees that password."
+            text="Type a result once, and it goes there too. You sign in on Concept2's own page, so Stakeboat never sees that password."
         >
             <WeightClassChoice value={weightClass} onChange={setWeightClass} />
             <Fault error={connect.error} />

@@ -37,7 +37,7 @@ const ResultRow = ({ result, isBeaten }) => {
         <Surface
             accessible
             role={result.isPending ? 'group' : 'button'}
-            aria-label={[title, score, ...pills.map((pill) => pill.label), detail, effort].join(', ')}
+            aria-label={[title, ...pills.map((pill) => pill.label), detail, score, effort].join(', ')}
             onPress={result.isPending ? undefined : () => navigation.navigate('ErgResult', { resultId: result.id })}
             style={styles.row}
         >

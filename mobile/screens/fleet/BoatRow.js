@@ -8,14 +8,14 @@ import Icon from '../../components/Icon';
 import Pill from '../../components/Pill';
 import Row from '../../components/Row';
 import Shell from '../../components/Shell';
-import { boatPills, classInWords } from '../../src/utils/fleetWords';
+import { boatPills } from '../../src/utils/fleetWords';
 
 const BoatRow = ({ boat, now }) => {
     const navigation = useNavigation();
     const pills = boatPills(boat, now);
     return (
         <Card
-            label={[boat.name, classInWords(boat.class), ...pills.map((pill) => pill.label)].join('. ')}
+            label={[boat.name, boat.class, ...pills.map((pill) => pill.label)].join('. ')}
             onPress={() => navigation.navigate('Boat', { boatId: boat.id })}
             style={styles.row}
         >

@@ -21,7 +21,7 @@ const Challenge = ({ challenge }) => {
                 <EmptyState
                     icon="earth-outline"
                     title="Row a sea together"
-                    text={`Everyone’s erg metres move the club’s boat along a real route, from the Channel to an ocean.${mayStart ? '' : ' Ask a captain to start one.'}`}
+                    text={`Everyone's erg metres move the club's boat along a real route, from the Channel to an ocean.${mayStart ? '' : ' Ask a captain to start one.'}`}
                 >
                     {chooser('Choose a route')}
                 </EmptyState>

@@ -16,7 +16,7 @@ const Globe = ({ route, share }) => {
 
     const scene = {
         voyage: voyageOf(route, share),
-        label: `The club’s boat on a globe, from ${route.from} to ${route.to}`,
+        label: `The club's boat on a globe, from ${route.from} to ${route.to}`,
     };
     return hasMap && !isOffline ? (
         <MapboxGlobe {...scene} onFail={() => setHasMap(false)} />

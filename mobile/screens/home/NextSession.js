@@ -13,14 +13,7 @@ import Shell from '../../components/Shell';
 import Tap from '../../components/Tap';
 import { useClubScope, useMembership } from '../../src/context/MembershipContext';
 import { useAnswering } from '../../src/hooks/answering';
-import {
-    costInWords,
-    placesInWords,
-    seatInWords,
-    sessionLabel,
-    standingIn,
-    zoneNote,
-} from '../../src/utils/sessionWords';
+import { costInWords, placesInWords, seatInWords, standingIn, zoneNote } from '../../src/utils/sessionWords';
 import AnswerButtons from '../answering/AnswerButtons';
 
 const shellFor = ({ mySeat }, isPending) => {
@@ -55,11 +48,10 @@ const NextSession = ({ session, onAnswering }) => {
     const facts = factsOf(session, pending, perOutingBilling);
     const endsThatDay = time.day(session.end) === time.day(session.start);
     const open = () => navigation.navigate('Session', { sessionId: session.id });
-    const spoken = [`Next session: ${sessionLabel(session, time)}`, pill.label, ...facts.map((fact) => fact.words)];
 
     return (
         <Hero>
-            <Tap label={spoken.join('. ')} onPress={open} style={styles.summary}>
+            <Tap onPress={open} style={styles.summary}>
                 <Column gap={2}>
                     <Row spread>
                         <AppText size="caps" tone="onColour">

@@ -18,7 +18,7 @@ const PUSH_WARNINGS = {
         tone: 'amber',
         title: 'This phone is blocking notifications',
         text: 'You could miss a cancelled outing.',
-        action: <Button kind="link" compact title="Open the phone’s settings" onPress={() => Linking.openSettings()} />,
+        action: <Button kind="link" compact title="Open the phone's settings" onPress={() => Linking.openSettings()} />,
     },
     absent: {
         title: 'This app has no push notifications',

@@ -56,7 +56,7 @@ const NewsPostScreen = ({ navigation, route }) => {
             {isDeleting && (
                 <ConfirmSheet
                     title="Delete this post?"
-                    text="It goes from Home and from every member’s inbox. This cannot be undone."
+                    text="It goes from Home and from every member's inbox. This cannot be undone."
                     confirm="Delete the post"
                     keep="Keep it"
                     onConfirm={takeDown}

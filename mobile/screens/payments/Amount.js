@@ -1,16 +1,15 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { pounds } from '../../../rules/money';
 import AppText from '../../components/AppText';
 import Pill from '../../components/Pill';
 import Row from '../../components/Row';
-
-const ROOMY_WIDTH = 375;
+import { useIsNarrow } from '../../src/hooks/useIsNarrow';
 
 /** The end of a row: an amount with its pill beside it, or beneath it where room is short. */
 const Amount = ({ pence, pill }) => {
-    const { width, fontScale } = useWindowDimensions();
+    const isNarrow = useIsNarrow();
     return (
-        <Row style={width / fontScale < ROOMY_WIDTH && styles.stacked}>
+        <Row style={isNarrow && styles.stacked}>
             <Pill {...pill} />
             <AppText size="bold">{pounds(pence)}</AppText>
         </Row>

@@ -42,7 +42,11 @@ const Attendees = ({ session }) => {
                 />
             )}
             {coming.length > MOST_NAMED && (
-                <Tap label="See everyone who is signed up" onPress={() => setListing(true)} style={styles.crowd}>
+                <Tap
+                    accessibilityHint="Lists everyone who is signed up"
+                    onPress={() => setListing(true)}
+                    style={styles.crowd}
+                >
                     <Row wrap gap={2} style={styles.faces}>
                         {coming.slice(0, 12).map((person) => (
                             <Avatar key={person.memberId} name={person.name} isMe={isMe(person)} size={FACE} />

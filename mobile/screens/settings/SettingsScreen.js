@@ -32,7 +32,7 @@ const SettingsScreen = ({ navigation }) => {
                         <RowGroup>
                             <ListRow
                                 leading={<Avatar isMe name={name} size={52} />}
-                                label={`Account: ${name}`}
+                                accessibilityHint="Opens your account"
                                 title={name}
                                 detail={email ?? 'Apple account'}
                                 detailLines={1}

@@ -7,7 +7,7 @@ import Row from '../../components/Row';
 import { useClubScope } from '../../src/context/MembershipContext';
 import DecisionCard from './DecisionCard';
 
-const IN_TIME = { label: 'Tapped in time, by their phone’s clock', icon: 'checkmark-circle', tone: 'green' };
+const IN_TIME = { label: "Tapped in time, by their phone's clock", icon: 'checkmark-circle', tone: 'green' };
 const TOO_LATE = { label: 'Tapped after the start', icon: 'time-outline', tone: 'amber' };
 
 const LateWithdrawal = ({ fee }) => {

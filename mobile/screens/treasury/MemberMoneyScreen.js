@@ -61,7 +61,7 @@ const MemberMoneyScreen = ({ navigation, route: { params: holder } }) => {
                 )}
             </Loaded>
 
-            {sheet.isAdjusting && <AdjustSheet balance={balance.data} onClose={onClose} />}
+            {sheet.isAdjusting && balance.data && <AdjustSheet balance={balance.data} onClose={onClose} />}
             {sheet.debts && <MarkPaidSheet charges={sheet.debts} name={name} onClose={onClose} />}
             {sheet.charge && <ChargeSheet charge={sheet.charge} name={name} onClose={onClose} />}
         </Screen>

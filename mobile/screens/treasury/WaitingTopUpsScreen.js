@@ -20,7 +20,7 @@ const WaitingTopUpsScreen = () => {
                 query={topUps}
                 header={
                     topUps.data?.length > 0 && (
-                        <InlineNotice text="Confirm each one that shows on the club’s bank statement. That adds it to the member’s credit." />
+                        <InlineNotice text="Confirm each one that shows on the club's bank statement. That adds it to the member's credit." />
                     )
                 }
                 renderItem={(topUp) => (

@@ -16,7 +16,7 @@ const openCache = () => {
 };
 const seqsIn = (cache) => cache.getQueryData(THREAD).pages[0].items.map(({ seq }) => seq);
 
-test('a message heard twice is added once, and only another member’s counts as unread', async () => {
+test("a message heard twice is added once, and only another member's counts as unread", async () => {
     const cache = openCache();
     await Promise.all([message(2), message(2), message(3, 'jamie')].map((each) => takeInMessage(cache, each)));
     expect(seqsIn(cache)).toEqual([3, 2, 1]);

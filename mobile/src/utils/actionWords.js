@@ -5,8 +5,8 @@ export const ACTION_WORDS = {
     'channels.manage': { title: 'Make channels', detail: 'And choose who is in them' },
     'fleet.manage': { title: 'Manage the fleet', detail: 'Boats, damage and all bookings' },
     'news.post': { title: 'Post news', detail: 'And edit or delete any post' },
-    'challenge.start': { title: 'Start a globe challenge', detail: 'Choose the club’s next route' },
-    'payments.manage': { title: 'Manage payments', detail: 'See and change everyone’s money' },
+    'challenge.start': { title: 'Start a globe challenge', detail: "Choose the club's next route" },
+    'payments.manage': { title: 'Manage payments', detail: "See and change everyone's money" },
     'safeguarding.review': { title: 'Oversee juniors', detail: 'Read their conversations, and reports' },
     'members.manage': { title: 'Manage members', detail: 'Approve, remove and see details' },
 };

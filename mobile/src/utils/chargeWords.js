@@ -45,7 +45,7 @@ const onTopUps = (amount) => ({
 });
 
 const onOtherCharges = (amount) => ({
-    pay: { title: 'Mark paid', effect: `The ${amount} has reached the club’s bank.`, done: `${amount} marked paid.` },
+    pay: { title: 'Mark paid', effect: `The ${amount} has reached the club's bank.`, done: `${amount} marked paid.` },
     void: { title: 'Void', effect: `They no longer owe the ${amount}.`, done: 'Charge voided.' },
     refund: { title: 'Refund', effect: `Adds ${amount} to their credit.`, done: `${amount} refunded.` },
     undo: { title: 'Undo payment', effect: `They owe the ${amount} again.`, done: 'The charge is unpaid again.' },

@@ -1,7 +1,7 @@
 import { clubTime } from '../../../rules/clubTime';
 import { placeInThread } from './threadLayout';
 
-test('a run of bubbles ends with a new author, a pause or midnight in the club’s zone', () => {
+test("a run of bubbles ends with a new author, a pause or midnight in the club's zone", () => {
     const messages = [
         ['isla', '23:01'],
         ['isla', '22:59'],

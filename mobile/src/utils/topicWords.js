@@ -17,7 +17,7 @@ export const TOPIC_WORDS = {
     safeguarding: {
         icon: 'shield-checkmark-outline',
         title: 'Safeguarding',
-        detail: 'Reports and juniors’ conversations',
+        detail: "Reports and juniors' conversations",
         needs: ['safeguarding.review'],
     },
 };

@@ -47,7 +47,7 @@ test('an entry stays until its outcome is on disk', async () => {
     expect(outbox.entries()).toEqual([]);
 });
 
-test('a newer entry takes an older one’s place and lists every key that it replaces', async () => {
+test("a newer entry takes an older one's place and lists every key that it replaces", async () => {
     const outbox = await open(noReply);
     await Promise.all(['a', 'a', 'b', 'a'].map(outbox.note));
     expect(outbox.entries().map(({ key, replaces }) => [key, replaces])).toEqual([

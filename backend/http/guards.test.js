@@ -1,16 +1,16 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { events, routes } from '../../backend/features/index.js';
+import { events, routes } from '../features/index.js';
 import { apiClient } from '../../dev/apiClient.js';
 import { routeName } from '../../dev/everyCall/index.js';
 import { openClub } from '../../dev/openClub.js';
 import { startStandIns } from '../../dev/standIns/startAll.js';
-import { eventually } from '../support/checks.js';
-import { furnishClub, photoForm } from '../support/furnishClub.js';
-import { FOR_ANY_ACCOUNT, FOR_ANY_MEMBER, FOR_ANYONE } from '../support/openRoutes.js';
-import { startTestServer } from '../support/server.js';
-import { connectSocket } from '../support/sockets.js';
+import { eventually } from '../../test/support/checks.js';
+import { furnishClub, photoForm } from '../../test/support/furnishClub.js';
+import { FOR_ANY_ACCOUNT, FOR_ANY_MEMBER, FOR_ANYONE } from '../../test/support/openRoutes.js';
+import { startTestServer } from '../../test/support/server.js';
+import { connectSocket } from '../../test/support/sockets.js';
 
 // With every service set up, no route can pass by refusing everyone.
 const standIns = await startStandIns();
@@ -29,7 +29,7 @@ await club.owner.patch(`members/${removed.id}`, { status: 'removed' });
 const OUTSIDERS = {
     'an applicant': await connected(await club.addApplicant()),
     'a removed member': removed,
-    'another club’s owner': rival,
+    "another club's owner": rival,
 };
 
 const sample = (value, name) => value ?? assert.fail(`furnishClub has no record or input that suits ${name}.`);
@@ -99,7 +99,7 @@ for (const [who, person] of Object.entries(OUTSIDERS)) {
         assertEach(clubDoors, (outcome) => outcome === 'not_found', person));
 }
 
-test('another club’s owner cannot reach its records by way of their own club', () =>
+test("another club's owner cannot reach its records by way of their own club", () =>
     assertEach(
         clubRoutes.filter((door) => door.namesARecord()),
         (outcome) => outcome === 'not_found',
@@ -110,7 +110,7 @@ test('another club’s owner cannot reach its records by way of their own club',
 test('a plain member is turned away from all that is not for any member', () =>
     assertEach(except(FOR_ANY_MEMBER, clubDoors), isTurnedAway, member));
 
-test('the same requests get the club’s own owner past every guard, and outsiders hear none of it', async () => {
+test("the same requests get the club's own owner past every guard, and outsiders hear none of it", async () => {
     const owner = await connected(club.owner);
     const overheard = [];
     for (const { socket } of Object.values(OUTSIDERS)) socket.onAny((event) => overheard.push(event));
