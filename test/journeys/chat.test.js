@@ -125,7 +125,7 @@ test('a thread comes through lost signal, a lost message and a server restart wi
     const [phone, general] = await Promise.all([phoneOf(context, jamie), generalOf(owner)]);
     const shown = async () =>
         (await phone.page.getByLabel(bubble('.*')).evaluateAll((all) => all.map((each) => each.ariaLabel))).map(
-            (label) => label.split(': ')[1],
+            (label) => label.split(/[:,] /)[1],
         );
 
     await openGeneral(phone);

@@ -46,7 +46,7 @@ test('acceptance 2: a weekly session for 4 weeks shows 4 times in the calendar',
     await phone.see(/^You're offline\. Try again/);
     await phone.setSignal(true);
     await phone.tap('Create 4 sessions');
-    const rows = phone.page.getByRole('button', { name: /^Dawn paddle · .*06:30/ });
+    const rows = phone.page.getByRole('button', { name: /^06:30 .*Dawn paddle/ });
     await rows.nth(3).waitFor();
     assert.equal(await rows.count(), 4);
 });

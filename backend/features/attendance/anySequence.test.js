@@ -168,7 +168,7 @@ const play = async (script) => {
 };
 
 test('no run of answers, edits, payments, corrections and replays oversells a place, or makes or loses a penny', async () => {
-    const runs = { seed: 2027, numRuns: onPostgres ? 25 : 3, unbiased: true };
+    const runs = { seed: 2027, numRuns: onPostgres ? 25 : 10, unbiased: true };
     await fc.assert(fc.asyncProperty(steps, play), runs);
     const tried = new Set(fc.sample(steps, runs).flatMap((script) => script.map((move) => move.kind)));
     assert.deepEqual(accepted, tried, 'Every kind of step was accepted at least once');
