@@ -4,7 +4,7 @@ import { id, instant, oneOf, optionalText, pence, whole } from './fields.js';
 import { isLiveCharge, pounds } from './money.js';
 import { hasStarted, isOver } from './sessions.js';
 
-export const MAX_REASON_LENGTH = 280;
+const MAX_REASON_LENGTH = 280;
 export const NO_ANSWER = { state: null, version: 0, late: false, reason: null };
 
 export const answerRequest = z.object({

@@ -8,7 +8,7 @@ const ANSWERS = {
 
 const FEE_OUTCOMES = { paid: 'paid', due: 'to pay', refunded: 'refunded', void: 'no longer owed' };
 
-export const answerNoun = (state) => ANSWERS[state].noun;
+const answerNoun = (state) => ANSWERS[state].noun;
 
 /** The toast for an accepted answer: its title and its detail. */
 export const confirmationOf = ({ myAnswer, myCharge }) => {

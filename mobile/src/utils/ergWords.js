@@ -4,7 +4,7 @@ import { ergClock, metres, targetInWords } from '../../../rules/ergTyping';
 export const PB = { label: 'PB', icon: 'trophy', tone: 'amber' };
 
 /** 2000 m, 30 min, 4 × 500 m, or a pyramid step by step. */
-export const setInWords = (result) => {
+const setInWords = (result) => {
     const targets = targetsOf(result).map((target) => targetInWords(result.fixed, target));
     return result.intervals && new Set(targets).size === 1 ? `${targets.length} × ${targets[0]}` : targets.join(' / ');
 };
