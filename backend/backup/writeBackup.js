@@ -3,6 +3,7 @@ import { rename, rm } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { escapeIdentifier } from 'pg';
+import { randomCode } from '../support/secrets.js';
 import { describeTables, FORMAT, listMigrations } from './format.js';
 
 const ROWS_A_RECORD = 1000;
@@ -16,10 +17,13 @@ async function* tableLines(db, table, types) {
         text: `FETCH ${Object.values(types).includes('bytea') ? PHOTOS_A_RECORD : ROWS_A_RECORD} FROM everything`,
         rowMode: 'array',
     };
+    // The database writes each row's JSON, which is far quicker than passing its values one by one.
     const asText = columns.map((column) => `${escapeIdentifier(column)}::text`);
-    await db.query(`DECLARE everything CURSOR FOR SELECT ${asText} FROM ${escapeIdentifier(table)}`);
+    await db.query(
+        `DECLARE everything CURSOR FOR SELECT to_json(ARRAY[${asText}])::text FROM ${escapeIdentifier(table)}`,
+    );
     for (let { rows } = await db.query(fetch); rows.length > 0; { rows } = await db.query(fetch)) {
-        yield line({ table, columns, rows });
+        yield `{"table":${JSON.stringify(table)},"columns":${JSON.stringify(columns)},"rows":[${rows}]}\n`;
     }
     await db.query('CLOSE everything');
 }
@@ -44,10 +48,14 @@ export const writeBackup = async (database, file) => {
     if (!(await holdsAClub(database))) {
         throw new Error('This database has no club to back up. Check DATA_DIR or DATABASE_URL.');
     }
-    const unfinished = `${file}.unfinished`;
+    const unfinished = `${file}.${randomCode(6)}.unfinished`;
     try {
         await database.transaction((db) =>
-            pipeline(backupLines(db), createGzip(), createWriteStream(unfinished, { mode: 0o600, flush: true })),
+            pipeline(
+                backupLines(db),
+                createGzip({ level: 1, chunkSize: 2 ** 20 }),
+                createWriteStream(unfinished, { mode: 0o600, flush: true }),
+            ),
         );
         await rename(unfinished, file);
     } finally {

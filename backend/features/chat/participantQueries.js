@@ -22,13 +22,13 @@ export const listParticipants = (db, channelId, timeZone) =>
     db.rows(sql`
         SELECT id, name, ${isJuniorIn(timeZone)} AS is_junior FROM ${PARTICIPANTS} WHERE channel_id = ${channelId}`);
 
-export const pageParticipants = (db, channelId, timeZone, page) =>
-    readByName(
-        db,
-        sql`SELECT id, name, roles, ${isJuniorIn(timeZone)} AS is_junior FROM ${PARTICIPANTS}
-            WHERE channel_id = ${channelId}`,
-        page,
-    );
+/** General is read straight from the members' own index. */
+export const pageParticipants = (db, { id, clubId, isGeneral }, timeZone, page) => {
+    const people = isGeneral
+        ? sql`members WHERE club_id = ${clubId} AND status = 'active'`
+        : sql`${PARTICIPANTS} WHERE channel_id = ${id}`;
+    return readByName(db, sql`SELECT id, name, roles, ${isJuniorIn(timeZone)} AS is_junior FROM ${people}`, page);
+};
 
 export const countActive = (db, clubId, ids) =>
     db.row(sql`SELECT count(*) FROM members WHERE club_id = ${clubId} AND status = 'active' AND id = ANY(${ids})`);

@@ -18,8 +18,8 @@ export const listChannels = async ({ db, club, member, query }) => {
 };
 
 export const listChannelMembers = async ({ db, club, member, params, query }) => {
-    await readableChannel(db, member, params.id);
-    const page = await pageParticipants(db, params.id, club.timeZone, query);
+    const channel = await readableChannel(db, member, params.id);
+    const page = await pageParticipants(db, channel, club.timeZone, query);
     if (isOfficer(member)) return page;
     return { ...page, items: page.items.map(({ isJunior, ...person }) => person) };
 };
