@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { anyText, id, instant, typed, whole } from '../../rules/fields.js';
-import { sql, when } from './sql.js';
+import { constant, sql, when } from './sql.js';
 
 const USUAL_PAGE = 100;
 const LARGEST_PAGE = 500;
+const FETCH_SIZES = [20, 50, USUAL_PAGE, LARGEST_PAGE];
 
 const readCursor = (position) => (cursor) => {
     try {
@@ -21,9 +22,12 @@ export const pagedQuery = (filters = {}, position = z.int().min(0)) =>
         cursor: typed(readCursor(position), 'Pass back the cursor exactly as it came.').optional(),
     });
 
+/** Enough rows for a page, and one more to show whether another follows. Few sizes make few statements. */
+export const pageLimit = (limit) => sql`LIMIT ${constant(FETCH_SIZES.find((size) => size >= limit) + 1)}`;
+
 /** Runs an ordered statement for one page of `{items, next}`. */
 export const readPage = async (db, statement, { limit }, positionOf = (row) => row.seq) => {
-    const rows = await db.rows(sql`${statement} LIMIT ${limit + 1}`);
+    const rows = await db.rows(sql`${statement} ${pageLimit(limit)}`);
     const items = rows.slice(0, limit);
     const position = rows.length > limit && JSON.stringify(positionOf(items.at(-1)));
     return { items, next: position ? Buffer.from(position).toString('base64url') : null };

@@ -5,6 +5,9 @@ export { sql };
 
 const column = (field) => raw(`"${snakeCase(field)}"`);
 
+/** A constant written into the statement's text. Given as a value, it would have the statement planned on every run. */
+export const constant = (number) => raw(number.toFixed());
+
 export const when = (condition, fragment) => (condition ? fragment : empty);
 
 /**

@@ -1,5 +1,5 @@
 import { isOfficer } from '../../../rules/chat.js';
-import { readPage } from '../../database/paging.js';
+import { pageLimit, readPage } from '../../database/paging.js';
 import { assignments, sql, when } from '../../database/sql.js';
 import { notBlockedBy } from './blockQueries.js';
 import { isJuniorIn, PARTICIPANTS } from './participantQueries.js';
@@ -60,9 +60,9 @@ export const findReadableChannel = (db, reader, id) => db.row(oneReadableBy(read
 
 /** Only how much of a conversation the reader may read, which spares the database its counting. */
 export const findAccess = (db, reader, id) =>
-    db.row(
-        sql`SELECT id, oversight, from_seq, up_to_seq, last_overseen_seq FROM (${oneReadableBy(reader, id)}) channel`,
-    );
+    db.row(sql`
+        SELECT id, club_id, is_general, oversight, from_seq, up_to_seq, last_overseen_seq
+        FROM (${oneReadableBy(reader, id)}) channel`);
 
 /** The most recently active first. `view` narrows it to the reader's 'own' conversations or to their 'oversight'. */
 export const listReadableChannels = (db, reader, { view, cursor, limit }) => {
@@ -72,7 +72,7 @@ export const listReadableChannels = (db, reader, { view, cursor, limit }) => {
         AND channels.id = ANY(ARRAY(SELECT channel_id FROM ${PARTICIPANTS} WHERE id = ${reader.id}))`;
     const oversight = sql`
         ${readableBy(reader)} AND access.oversight ${before(sql`(overseen_at, channels.id)`)}
-        ORDER BY overseen_at DESC, channels.id DESC LIMIT ${limit + 1}`;
+        ORDER BY overseen_at DESC, channels.id DESC ${pageLimit(limit)}`;
     const both = isOfficer(reader) ? sql`(${own}) UNION ALL (${oversight})` : own;
 
     return readPage(

@@ -1,6 +1,6 @@
 import { scoreOf, workoutOf } from '../../../rules/erg.js';
 import { readPage } from '../../database/paging.js';
-import { assignments, sql, when } from '../../database/sql.js';
+import { assignments, constant, sql, when } from '../../database/sql.js';
 
 const MOST_BESTS = 200;
 const TREND_LENGTH = 20;
@@ -76,11 +76,11 @@ export const listBests = (db, memberId) => {
     return db.rows(sql`
         SELECT best.*, (
             SELECT json_agg(json_build_object('date', date, 'score', score) ORDER BY date, seq)
-            FROM (SELECT date, seq, score FROM ${ofWorkout} ORDER BY date DESC, seq DESC LIMIT ${TREND_LENGTH}) latest
+            FROM (SELECT date, seq, score FROM ${ofWorkout} ORDER BY date DESC, seq DESC LIMIT ${constant(TREND_LENGTH)}) latest
         ) AS trend
         FROM (
             SELECT workout, count(*) AS times, max(seq) AS last_seq FROM erg_results WHERE member_id = ${memberId}
-            GROUP BY workout ORDER BY times DESC, last_seq DESC LIMIT ${MOST_BESTS}
+            GROUP BY workout ORDER BY times DESC, last_seq DESC LIMIT ${constant(MOST_BESTS)}
         ) rowed, LATERAL (SELECT * FROM ${ofWorkout} ORDER BY score, date, seq LIMIT 1) best
         ORDER BY rowed.times DESC, rowed.last_seq DESC`);
 };

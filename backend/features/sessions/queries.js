@@ -65,15 +65,19 @@ export const markCancelled = (db, ids, { reason, memberId }) =>
         UPDATE sessions SET cancel_reason = ${reason}, cancelled_at = now(), cancelled_by = ${memberId}
         WHERE id = ANY(${ids})`);
 
-/** Steps through the index one name at a time, so that years of sessions cost nothing. */
-export const listSquads = async (db, clubId) => {
-    const rows = await db.rows(sql`
-        WITH RECURSIVE squads AS (
-            SELECT min(squad) AS name FROM sessions WHERE club_id = ${clubId}
-            UNION ALL
-            SELECT (SELECT min(squad) FROM sessions WHERE club_id = ${clubId} AND squad > squads.name)
-            FROM squads WHERE name IS NOT NULL
-        )
-        SELECT name FROM squads WHERE name IS NOT NULL`);
-    return rows.map((row) => row.name);
-};
+/** A session's squad, or '' for the whole club's. */
+export const SQUAD_KEY = sql`coalesce(squad, '')`;
+
+/** A subquery of the keys in use. It steps through the index one at a time, so that years of sessions cost nothing. */
+export const squadKeysOf = (clubId) => sql`(
+    WITH RECURSIVE squads AS (
+        SELECT '' AS key
+        UNION ALL
+        SELECT (SELECT min(${SQUAD_KEY}) FROM sessions WHERE club_id = ${clubId} AND ${SQUAD_KEY} > key)
+        FROM squads WHERE key IS NOT NULL
+    )
+    SELECT key FROM squads WHERE key IS NOT NULL
+) squads`;
+
+export const listSquads = async (db, clubId) =>
+    (await db.rows(sql`SELECT key FROM ${squadKeysOf(clubId)} WHERE key <> ''`)).map((row) => row.key);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { inHours, openClub } from '../../../dev/openClub.js';
+import { arrangeHome } from '../../../rules/home.js';
 import { assertRefused, balanceOf, noticesOf } from '../../../test/support/checks.js';
 import { startTestServer } from '../../../test/support/server.js';
 
@@ -135,4 +136,26 @@ test('only a session that nobody has answered can be deleted', async () => {
     assertRefused(await rower.try.delete(`sessions/${weeks[1].id}`), 403, 'not_allowed');
     await owner.delete(`sessions/${weeks[1].id}?scope=later`);
     assert.deepEqual(await column('id'), [weeks[0].id, weeks[2].id]);
+});
+
+test('the few sessions sent for Home arrange as the whole calendar would, for each squad', async () => {
+    const { owner, addSession } = await openClub(server);
+    const squads = [null, 'Juniors', 'Masters'];
+    const sessions = [];
+    for (let day = 1; day <= 24; day++) {
+        sessions.push(await addSession({ start: inHours(24 * day), squad: squads[day % 3] }));
+    }
+
+    const assertSameHome = async (heldId) => {
+        const lists = await Promise.all(['upcoming', 'sessions'].map((path) => owner.get(path)));
+        assert.ok(lists[0].items.length < sessions.length);
+        for (const squad of squads) {
+            assert.deepEqual(...lists.map(({ items }) => arrangeHome(items, { now: Date.now(), squad, heldId })));
+        }
+    };
+    for (const session of sessions.slice(0, 15)) await owner.answer(session, 'unavailable');
+    await assertSameHome(sessions[14].id);
+    for (const session of sessions.slice(-2)) await owner.answer(session, 'signed_up');
+    await owner.post(`sessions/${sessions.at(-2).id}/cancel`, { reason: 'Ice' });
+    await assertSameHome();
 });

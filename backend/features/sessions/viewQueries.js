@@ -2,8 +2,8 @@
 import { NO_ANSWER } from '../../../rules/answering.js';
 import { MAX_SESSION_DAYS } from '../../../rules/sessions.js';
 import { readByStart } from '../../database/paging.js';
-import { sql, when } from '../../database/sql.js';
-import { SESSION_STATUS } from './queries.js';
+import { constant, sql, when } from '../../database/sql.js';
+import { SESSION_STATUS, SQUAD_KEY, squadKeysOf } from './queries.js';
 
 const seenBy = (member) => sql`
     SELECT sessions.*, ${SESSION_STATUS} AS status,
@@ -26,11 +26,10 @@ const seenBy = (member) => sql`
         ) AS my_charge
     FROM sessions WHERE sessions.club_id = ${member.clubId}`;
 
-const LONGEST_SESSION = `${MAX_SESSION_DAYS * 24} hours`;
+const LONGEST_SESSION = sql`make_interval(hours => ${constant(MAX_SESSION_DAYS * 24)})`;
 
 // The bound on the start lets the index skip the club's history.
-const endingAfter = (instant) =>
-    sql`AND "end" > ${instant} AND start >= ${instant}::timestamptz - ${LONGEST_SESSION}::interval`;
+const endingAfter = (instant) => sql`AND "end" > ${instant} AND start >= ${instant}::timestamptz - ${LONGEST_SESSION}`;
 
 export const viewSessions = (db, member, ids) =>
     db.rows(sql`${seenBy(member)} AND id = ANY(${ids}) ORDER BY start, id`);
@@ -45,19 +44,30 @@ export const listSessions = (db, member, { from, to, squad, ...page }) =>
         page,
     );
 
+// The top card and the three rows under it.
+const ON_HOME = constant(4);
+
 /**
- * All that Home can need, whichever squad the phone has chosen: of each squad the first few sessions with each kind
- * of answer, and any cancelled session that the member had signed up for.
+ * All that Home can need, whichever squad the phone has chosen: the member's first sign-ups, cancelled sign-ups and
+ * latest answers, and of each squad the first sessions and the first one not answered.
  */
-export const listUpcoming = (db, member) =>
-    db.rows(sql`
+export const listUpcoming = (db, member) => {
+    const ofSquad = sql`
+        SELECT id FROM sessions
+        WHERE club_id = ${member.clubId} AND ${SQUAD_KEY} = key AND start > now() AND cancelled_at IS NULL`;
+    return db.rows(sql`
+        WITH answered AS (
+            SELECT id, start, state, cancelled_at, updated_at FROM sessions JOIN attendance ON session_id = id
+            WHERE club_id = ${member.clubId} AND member_id = ${member.id} ${endingAfter(sql`now()`)}
+        )
         ${seenBy(member)} AND id = ANY(ARRAY(
-            SELECT id FROM (
-                SELECT id, cancelled_at, state,
-                    row_number() OVER (PARTITION BY squad, state, cancelled_at IS NULL, start > now() ORDER BY start) AS turn
-                FROM sessions LEFT JOIN attendance ON session_id = id AND member_id = ${member.id}
-                WHERE club_id = ${member.clubId} ${endingAfter(sql`now()`)}
-            ) coming
-            WHERE CASE WHEN cancelled_at IS NULL THEN turn <= 4 ELSE state = 'signed_up' END
+            (SELECT id FROM answered WHERE state = 'signed_up' AND cancelled_at IS NULL ORDER BY start LIMIT ${ON_HOME})
+            UNION ALL (SELECT id FROM answered WHERE state = 'signed_up' AND cancelled_at IS NOT NULL)
+            UNION ALL (SELECT id FROM answered WHERE cancelled_at IS NULL ORDER BY updated_at DESC LIMIT ${ON_HOME})
+            UNION ALL SELECT id FROM ${squadKeysOf(member.clubId)}, LATERAL (
+                (${ofSquad} ORDER BY start LIMIT ${ON_HOME})
+                UNION ALL (${ofSquad} AND id NOT IN (SELECT id FROM answered) ORDER BY start LIMIT 1)
+            ) offered
         ))
         ORDER BY start, id`);
+};
