@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
@@ -30,5 +30,6 @@ export const spawnServer = async (environment, command = [CLI, 'serve']) => {
         child.kill(signal);
         return (await closed)[0];
     };
-    return { url, pid: child.pid, stop, log: () => log };
+    const residentMegabytes = () => Math.round(Number(execFileSync('ps', ['-o', 'rss=', '-p', child.pid])) / 1024);
+    return { url, stop, residentMegabytes, log: () => log };
 };

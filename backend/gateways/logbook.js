@@ -11,6 +11,8 @@ const grantReply = z.object({ access_token: z.string(), refresh_token: z.string(
 const userReply = z.object({ data: z.object({ username: text(200) }) });
 const savedReply = z.object({ data: z.object({ id: z.int() }) });
 
+const savedId = (reply) => String(savedReply.parse(reply).data.id);
+
 const refusal = (status, reply) => Object.assign(new Error(`The logbook answered ${status}.`), { status, reply });
 
 /** Gives the reply's JSON. A refusal throws an error with its `status` and `reply`. */
@@ -61,8 +63,8 @@ export default ({ logbookUrl, logbookClientId, logbookClientSecret, logbookToken
         refresh: async (sealed) =>
             grant({ grant_type: 'refresh_token', refresh_token: (await unseal(sealed)).refresh_token }),
         readUsername: async (sealed) => userReply.parse(await asUser(sealed, 'GET', '')).data.username,
-        add: async (sealed, entry) => String(savedReply.parse(await asUser(sealed, 'POST', '/results', entry)).data.id),
-        change: (sealed, id, entry) => asUser(sealed, 'PATCH', `/results/${id}`, entry),
+        add: (sealed, entry) => asUser(sealed, 'POST', '/results', entry).then(savedId),
+        change: (sealed, id, entry) => asUser(sealed, 'PATCH', `/results/${id}`, entry).then(savedId),
         remove: (sealed, id) => asUser(sealed, 'DELETE', `/results/${id}`),
 
         /** The id of the entry that a 409 was about, or null. */

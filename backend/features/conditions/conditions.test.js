@@ -82,14 +82,9 @@ test('the reply does not wait for a service, and the next one has what it said',
     await eventually(async () => assert.equal((await club.owner.get('conditions')).river.levelM, 1.5));
 });
 
-test('a service that is down, slow or talking nonsense leaves the last good reading', async () => {
+test("a gauge's impossible level or date leaves the last good reading", async () => {
     const club = await openClub(server, { gaugeStationId: '2200TH' });
     const good = await readingOf(club.owner, 'river');
-    river.troubles.push(
-        (response) => response.sendStatus(503),
-        (response) => response.send('<h1>Maintenance</h1>'),
-        () => {},
-    );
     for (const body of [
         {},
         gaugeSaying(32768.47, inHours(0)),

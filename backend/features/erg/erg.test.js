@@ -7,6 +7,7 @@ import { openApproval } from '../../../dev/standIns/logbook/approve.js';
 import startLogbook from '../../../dev/standIns/logbook/start.js';
 import { assertRefused, eventually, noticesOf } from '../../../test/support/checks.js';
 import { daysAgo, steadyRow, twoK } from '../../../test/support/ergLog.js';
+import { retryNow } from '../../../test/support/jobs.js';
 import { startTestServer } from '../../../test/support/server.js';
 import { sql } from '../../database/sql.js';
 
@@ -280,7 +281,7 @@ describe('the logbook', () => {
         const saved = await send(rower);
         assert.match((await reaches(rower, saved, 'failed')).syncError, /keep trying/);
         await eventually(async () => {
-            await server.db.rows(sql`UPDATE pgboss.job SET start_after = now() WHERE ${waitingJobsFor(saved)}`);
+            await retryNow(server, 'logbook-sending');
             assert.equal((await rower.get(`erg-results/${saved.id}`)).syncState, 'sent');
         });
     });

@@ -3,11 +3,13 @@ import { Semaphore } from 'async-mutex';
 import multer from 'multer';
 import sharp from 'sharp';
 import { may } from '../../../rules/permissions.js';
+import { statesMoreThan, tooLarge } from '../../http/bodySize.js';
 import { Reply } from '../../http/reply.js';
 import { found, invalid, notAllowed, Refusal } from '../../support/refusal.js';
 import { findMembership } from '../clubs/memberQueries.js';
 import { findPhoto, findReportFor } from './damageQueries.js';
 
+const MEGABYTE = 2 ** 20;
 const MAX_MEGABYTES = 20;
 const MAX_MEGAPIXELS = 64;
 const UPLOADS_AT_ONCE_AN_ACCOUNT = 8;
@@ -17,15 +19,17 @@ const SMALL_PIXELS = 240;
 
 sharp.cache(false);
 
+const overThe = (limit) => tooLarge(`That photo is too large. The limit is ${limit}.`);
+
 const readForm = promisify(
-    multer({ limits: { fileSize: MAX_MEGABYTES * 1024 * 1024, files: 1, fields: 10 } }).single('photo'),
+    multer({ limits: { fileSize: MAX_MEGABYTES * MEGABYTE, files: 1, fields: 10 } }).single('photo'),
 );
 
 const readUpload = async (request) => {
+    // The form around the photo takes some room too.
+    if (statesMoreThan(request, (MAX_MEGABYTES + 1) * MEGABYTE)) throw overThe(`${MAX_MEGABYTES} MB`);
     const failure = await readForm(request, request.res).catch((error) => error);
-    if (failure?.code === 'LIMIT_FILE_SIZE') {
-        throw new Refusal('too_large', `That photo is too large. The limit is ${MAX_MEGABYTES} MB.`);
-    }
+    if (failure?.code === 'LIMIT_FILE_SIZE') throw overThe(`${MAX_MEGABYTES} MB`);
     if (failure || !request.file) throw invalid({ photo: 'Send one photo, in the multipart field “photo”.' });
     return request.file.buffer;
 };
@@ -51,9 +55,7 @@ const shrink = async (bytes) => {
     const image = sharp(bytes, { failOn: 'error', limitInputPixels: false });
     const { format, width, height } = await image.metadata().catch(unreadable);
     if (!FORMATS.includes(format)) unreadable();
-    if (width * height > MAX_MEGAPIXELS * 1e6) {
-        throw new Refusal('too_large', `That photo is too large. The limit is ${MAX_MEGAPIXELS} megapixels.`);
-    }
+    if (width * height > MAX_MEGAPIXELS * 1e6) throw overThe(`${MAX_MEGAPIXELS} megapixels`);
     const full = await decoders.runExclusive(() => asJpeg(image, FULL_PIXELS)).catch(unreadable);
     return { full, small: await asJpeg(sharp(full), SMALL_PIXELS) };
 };

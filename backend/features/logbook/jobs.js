@@ -24,9 +24,7 @@ const reasonFor = (error, isLastTry) => {
 /** Adds an entry or brings it up to date, and gives its id. */
 const writeEntry = async (logbook, sealedTokens, logbookId, entry) => {
     try {
-        if (!logbookId) return await logbook.add(sealedTokens, entry);
-        await logbook.change(sealedTokens, logbookId, entry);
-        return logbookId;
+        return await (logbookId ? logbook.change(sealedTokens, logbookId, entry) : logbook.add(sealedTokens, entry));
     } catch (error) {
         if (error.status === 409) return logbook.findTwin(sealedTokens, entry);
         if (logbookId && isGone(error)) return writeEntry(logbook, sealedTokens, null, entry);

@@ -7,6 +7,7 @@ import startMail from '../../../dev/standIns/mail/start.js';
 import pushGateway, { pushes } from '../../../dev/standIns/push/serverGateway.js';
 import startPush from '../../../dev/standIns/push/start.js';
 import { assertRefused, eventually, noticesOf } from '../../../test/support/checks.js';
+import { retryNow } from '../../../test/support/jobs.js';
 import { planOuting } from '../../../test/support/outing.js';
 import { startTestServer } from '../../../test/support/server.js';
 import { connectSocket } from '../../../test/support/sockets.js';
@@ -24,11 +25,6 @@ const jobsLeft = () =>
     server.db.rows(sql`SELECT name, state FROM pgboss.job WHERE name IN ('notices', 'mail', 'push')`);
 const allDelivered = () => eventually(async () => assert.deepEqual(await jobsLeft(), []));
 const hasFailed = (name) => eventually(async () => assert.deepEqual(await jobsLeft(), [{ name, state: 'retry' }]));
-
-const retryNow = async (queue) => {
-    await server.db.rows(sql`UPDATE pgboss.job SET start_after = now() WHERE name = ${queue}`);
-    server.db.signals.emit('jobsQueued', queue);
-};
 
 const mailTo = async ({ email }) => allDelivered().then(() => mail.messages.filter(({ to }) => to === email));
 
@@ -85,12 +81,11 @@ test("a title stays text in a mail's subject", async () => {
 test('a mail server that is down delays mail, loses none and holds up no request or push', async () => {
     const { rower, cancel } = await signedUp();
     const phone = await enrol(rower);
-    mail.setDown(true);
+    mail.troubles.push((socket) => socket.end('421 Try later\r\n'));
     assert.equal((await cancel()).status, 'cancelled');
     await hasFailed('mail');
 
-    mail.setDown(false);
-    await retryNow('mail');
+    await retryNow(server, 'mail');
     assert.deepEqual([(await mailTo(rower)).length, (await phone()).length], [1, 1]);
 });
 
@@ -101,7 +96,7 @@ test('a push that fails is tried again, and a token that the gateway calls dead 
     mock.mockImplementationOnce(() => Promise.reject(new Error('The vendor is down.')));
     await cancel();
     await hasFailed('push');
-    await retryNow('push');
+    await retryNow(server, 'push');
     assert.equal((await phone()).length, 1);
 
     mock.mockImplementationOnce(async () => ({ deadTokens: ['soon-dead'] }));
