@@ -21,7 +21,8 @@ const sending = (body) => () => ({ body });
 const about = (makeRecord, body, query) => async () => ({ params: { id: (await makeRecord()).id }, body, query });
 
 /** What would spoil later samples, such as a new joining code, is done in the `neighbour` club. */
-export const clubSamples = (make, { club, friend, neighbour }) => {
+export const clubSamples = (make, { club, friend, neighbour, inPrivate }) => {
+    const conversation = inPrivate ? make.channel : make.general;
     const start = inHours(30);
     const outing = {
         title: 'Outing',
@@ -35,6 +36,7 @@ export const clubSamples = (make, { club, friend, neighbour }) => {
         feePence: 100,
     };
     const inMonth = { from: inHours(0), to: inHours(720) };
+    const ofFriend = () => ({ query: { memberId: friend.id } });
 
     return {
         'PATCH …': () => ({ as: neighbour.owner, body: SETTINGS }),
@@ -94,6 +96,8 @@ export const clubSamples = (make, { club, friend, neighbour }) => {
         'POST /damage/:id/photo': async () => about(make.bareDamage, await make.photoForm())(),
         'GET /damage/:id/photo': about(make.damage),
 
+        'GET …/charges': ofFriend,
+        'GET …/ledger': ofFriend,
         'POST …/topups': sending({ amountPence: 500, method: 'bank' }),
         'POST …/topups/:id/cancel': about(make.topUp),
         'POST …/charges': sending({ ...SUBS, memberIds: [friend.id] }),
@@ -118,20 +122,20 @@ export const clubSamples = (make, { club, friend, neighbour }) => {
 
         'POST …/channels': sending({ kind: 'channel', name: 'Squad', memberIds: [friend.id] }),
         'GET …/channels': () => ({ query: { view: 'own' } }),
-        'GET …/channels/:id': about(make.general),
+        'GET …/channels/:id': about(conversation),
         'PATCH …/channels/:id': about(make.channel, {
             name: 'Crew',
             addMemberIds: [friend.id],
             removeMemberIds: [randomUUID()],
         }),
         'POST …/channels/:id/leave': about(make.channel),
-        'GET …/channels/:id/members': about(make.general),
-        'GET …/channels/:id/messages': about(make.general),
-        'POST …/channels/:id/read': about(make.general, { upToSeq: 1 }),
+        'GET …/channels/:id/members': about(conversation),
+        'GET …/channels/:id/messages': about(conversation),
+        'POST …/channels/:id/read': about(conversation, { upToSeq: 1 }),
         'PATCH …/reports/:id': about(make.report, { status: 'actioned', removeMessage: true }),
-        join: async () => ({ body: (await make.general()).id }),
+        join: async () => ({ body: (await conversation()).id }),
         'message:send': async () => ({
-            body: { id: randomUUID(), channelId: (await make.general()).id, body: 'Morning' },
+            body: { id: randomUUID(), channelId: (await conversation()).id, body: 'Morning' },
         }),
         'message:report': async () => ({ body: { messageId: (await make.message()).id, reason: 'Unkind' } }),
         'user:block': sending({ memberId: friend.id, blocked: false }),

@@ -1,4 +1,4 @@
-// One working request for every route and socket event, for the benchmarks and the test of odd values.
+// One working request for every route and socket event, for the benchmarks and the tests of guards and odd values.
 // A sample makes fresh records and gives `{as?, params?, query?, body?, isRefused?}`. A call with no input needs none.
 import { events, routes } from '../../backend/features/index.js';
 import { socketOf } from '../chatClient.js';
@@ -7,7 +7,7 @@ import { accountSamples } from './accountSamples.js';
 import { clubSamples } from './clubSamples.js';
 import { makersFor } from './makers.js';
 
-export const routeName = ({ method, path }) => `${method.toUpperCase()} ${path.replace('/clubs/:clubId', '…')}`;
+const routeName = ({ method, path }) => `${method.toUpperCase()} ${path.replace('/clubs/:clubId', '…')}`;
 
 const asText = (value) => (typeof value === 'string' ? value.toWellFormed() : JSON.stringify(value));
 
@@ -19,8 +19,11 @@ const request = ({ method, path }, { as, params, query = {}, body }) => {
     return as.try[method](`${filled}?${search}`, body);
 };
 
-/** Opens a club on a server that has every stand-in. Each of its `calls` can `prepare` a sample and `send` one. */
-export const openEveryCall = async (server, standIns) => {
+/**
+ * Opens a club on a server that has every stand-in. Each of its `calls` can `prepare` a sample and `send` one.
+ * They talk in General, or `inPrivate` in a channel that no other member may read.
+ */
+export const openEveryCall = async (server, standIns, { inPrivate } = {}) => {
     const club = await openClub(server, { perOutingBilling: true, gaugeStationId: '2200TH', lat: 51.5, lon: -0.9 });
     const [friend, neighbour] = [await club.addMember(), await openClub(server)];
     await club.owner.post('ledger', { memberId: club.owner.id, amountPence: 1_000_000, note: 'Opening balance' });
@@ -28,7 +31,7 @@ export const openEveryCall = async (server, standIns) => {
 
     const sockets = new Map();
     const socketFor = (person) => sockets.get(person) ?? sockets.set(person, socketOf(server.url, person)).get(person);
-    const world = { url: server.url, club, friend, neighbour, standIns, socketFor };
+    const world = { url: server.url, club, friend, neighbour, standIns, socketFor, inPrivate };
     const make = makersFor(world);
     const samples = { ...accountSamples(make, world), ...clubSamples(make, world) };
 
@@ -45,6 +48,7 @@ export const openEveryCall = async (server, standIns) => {
         })),
         ...events.map(({ event, payload }) => ({
             name: event,
+            isEvent: true,
             schemas: { body: payload },
             send: (sample) => emit(event, sample),
         })),
