@@ -29,6 +29,8 @@ export const clubTime = (timeZone) => {
         clock,
         shortDay,
         longDay: dated('ddd D MMMM'),
+        nearDay: (when) =>
+            ({ [day()]: 'Today', [day(at().subtract(1, 'day'))]: 'Yesterday' })[day(when)] ?? shortDay(when),
         dayAndClock: (when) => `${shortDay(when)}, ${clock(when)}`,
         span: (start, end) =>
             day(start) === day(end)

@@ -38,7 +38,7 @@ export const previewConfig = (outDir) => ({
         alias: [
             ...standIns,
             { find: './pushGateway', replacement: inPage('../../standIns/push/phoneGateway.js') },
-            { find: /^react-native$/, replacement: 'react-native-web' },
+            { find: /^react-native$/, replacement: inPage('reactNative.js') },
         ],
         extensions: ['.web.js', '.mjs', '.js', '.json'],
     },

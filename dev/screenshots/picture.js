@@ -1,9 +1,9 @@
 import axe from 'axe-core';
+import { layoutFaults } from './layoutFaults.js';
 
-const SIZES = [
-    { width: 320, height: 600 },
-    { width: 390, height: 790 },
-];
+const USUAL = { width: 390, height: 790 };
+const SMALL = { width: 320, height: 600 };
+const LARGE_TEXT = 1.3;
 const SETTLE_MS = 300;
 const OUTAGE = {
     status: 503,
@@ -22,22 +22,37 @@ const seriousFaults = async (page) => {
         );
 };
 
-/** Saves what a phone shows at each size in light and dark, then loading, failed and offline. Gives axe's faults. */
+/**
+ * Saves what a phone shows at each size in light and dark, then with large text and long names, offline, loading and
+ * failed. Gives the faults found in its accessibility and layout.
+ */
 export const picture = async ({ page, setSignal }, name) => {
+    const faults = [];
     const save = async (variant) => {
         await page.waitForTimeout(SETTLE_MS);
         await page.screenshot({ path: `screenshots/${name}-${variant}.png` });
+        faults.push(...(await page.evaluate(layoutFaults)).map((fault) => `${variant.split('-')[0]}: ${fault}`));
     };
-    const faults = [];
-    await page.evaluate(axe.source);
-    for (const size of SIZES) {
+    const resize = async (size, fontScale = 1) => {
         await page.setViewportSize(size);
+        await page.evaluate((scale) => window.device.set('text', scale), fontScale);
+    };
+
+    await page.evaluate(axe.source);
+    for (const size of [USUAL, SMALL]) {
+        await resize(size);
         for (const colorScheme of ['dark', 'light']) {
             await page.emulateMedia({ colorScheme });
             await save(`${size.width}-${colorScheme}`);
-            if (size === SIZES.at(-1)) faults.push(...(await seriousFaults(page)));
+            if (size === USUAL) faults.push(...(await seriousFaults(page)));
         }
     }
+
+    await resize(SMALL, LARGE_TEXT);
+    const restoreNames = await page.evaluateHandle(() => window.reads.lengthenNames());
+    await save('large');
+    await restoreNames.evaluate((restore) => restore());
+    await resize(USUAL);
 
     if (!(await page.evaluate(() => window.reads.areOfAClub()))) return faults;
     await setSignal(false);

@@ -17,7 +17,7 @@ const KINDS = {
 };
 
 /** While a promise from `onPress` is unsettled, or `busy` is set, the button spins and cannot fire again. */
-const Button = ({ title, kind = 'main', icon, fill, compact, busy, disabled, onPress, style, ...props }) => {
+const Button = ({ title, kind = 'main', icon, fill, compact, stacked, busy, disabled, onPress, style, ...props }) => {
     const colours = useColours();
     const isFiring = useRef(false);
     const [isWorking, setWorking] = useState(false);
@@ -52,12 +52,17 @@ const Button = ({ title, kind = 'main', icon, fill, compact, busy, disabled, onP
                 fill && styles.fill,
                 compact && styles.compact,
                 kind === 'link' && styles.link,
+                stacked && styles.stacked,
                 style,
             ]}
             {...props}
         >
-            {spins ? <ActivityIndicator color={colours[tone]} aria-hidden /> : icon && <Icon name={icon} tone={tone} />}
-            <AppText size={compact ? 'label' : 'bold'} tone={tone} centred style={styles.title}>
+            {spins ? (
+                <ActivityIndicator color={colours[tone]} aria-hidden />
+            ) : (
+                icon && <Icon name={icon} size={stacked ? 24 : 20} tone={tone} />
+            )}
+            <AppText size={stacked ? 'tiny' : compact ? 'label' : 'bold'} tone={tone} centred style={styles.title}>
                 {title}
             </AppText>
         </Tap>
@@ -78,6 +83,7 @@ const styles = StyleSheet.create({
     fill: { flex: 1 },
     compact: { minHeight: TOUCH },
     link: { minHeight: TOUCH, paddingHorizontal: 2 },
+    stacked: { flexDirection: 'column', gap: 0, maxWidth: '36%', paddingHorizontal: 6, paddingVertical: 0 },
     title: { fontWeight: '700' },
 });
 

@@ -1,36 +1,22 @@
-import { useAnnouncement } from '../src/hooks/useAnnouncement';
 import { radius, themedStyles } from '../src/theme';
-import AppText from './AppText';
-import Column from './Column';
 import Icon from './Icon';
+import Labelled from './Labelled';
 import Row from './Row';
 
-/** The label, outline, hint and error that every kind of field shares. */
-const FieldFrame = ({ label, icon, hint, error, isFocused, fill, style, children }) => {
+/** The outline that every kind of field shares, with its label, hint and error. */
+const FieldFrame = ({ icon, isFocused, children, ...labelled }) => {
     const styles = useStyles();
-    useAnnouncement(error);
     return (
-        <Column gap={4} fill={fill} style={style}>
-            {Boolean(label) && (
-                <AppText size="label" tone="second" style={styles.aside}>
-                    {label}
-                </AppText>
-            )}
-            <Row style={[styles.outline, isFocused && styles.focused, Boolean(error) && styles.wrong]}>
+        <Labelled {...labelled}>
+            <Row style={[styles.outline, isFocused && styles.focused, Boolean(labelled.error) && styles.wrong]}>
                 {icon && <Icon name={icon} size={18} tone="second" />}
                 {children}
             </Row>
-            {Boolean(error || hint) && (
-                <AppText size="small" tone={error ? 'red' : 'faint'} style={styles.aside}>
-                    {error || hint}
-                </AppText>
-            )}
-        </Column>
+        </Labelled>
     );
 };
 
 const useStyles = themedStyles((colours) => ({
-    aside: { paddingHorizontal: 2 },
     outline: {
         minHeight: 48,
         paddingHorizontal: 12,

@@ -3,18 +3,20 @@ import { useAnnouncement } from '../src/hooks/useAnnouncement';
 import AppText from './AppText';
 import Column from './Column';
 
-/** A field's label and error around a control that has no outline, and that names itself to a screen reader. */
-const Labelled = ({ label, error, children }) => {
+/** A label above a control, which names itself to a screen reader, and its error or hint beneath. */
+const Labelled = ({ label, hint, error, children, ...column }) => {
     useAnnouncement(error);
     return (
-        <Column gap={4}>
-            <AppText aria-hidden size="label" tone="second" style={styles.aside}>
-                {label}
-            </AppText>
+        <Column gap={4} {...column}>
+            {Boolean(label) && (
+                <AppText aria-hidden size="label" tone="second" style={styles.aside}>
+                    {label}
+                </AppText>
+            )}
             {children}
-            {Boolean(error) && (
-                <AppText size="small" tone="red" style={styles.aside}>
-                    {error}
+            {Boolean(error || hint) && (
+                <AppText size="small" tone={error ? 'red' : 'faint'} style={styles.aside}>
+                    {error || hint}
                 </AppText>
             )}
         </Column>

@@ -11,7 +11,10 @@ const Loaded = ({ query, skeleton, children }) => {
 
     const retry = <Button kind="plain" icon="refresh" title="Retry" onPress={() => void query.refetch()} />;
     const error = query.error ?? query.failureReason;
-    if (!error?.isRefusal && (query.isPaused || error?.code === 'offline')) {
+    if (error?.isRefusal) {
+        return <EmptyState icon="eye-off-outline" tone="second" title="Not available" text={error.message} />;
+    }
+    if (query.isPaused || error?.code === 'offline') {
         return (
             <EmptyState
                 icon="cloud-offline-outline"

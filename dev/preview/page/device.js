@@ -1,4 +1,4 @@
-// The phone's own switches, signal and light or dark, which outlast a restart of the app.
+// The phone's own switches, signal, text size and light or dark, which outlast a restart of the app.
 const hasSignal = () => localStorage.getItem('device/signal') !== 'off';
 
 // A request that cannot connect, without touching the network.
@@ -41,6 +41,7 @@ const announce = {
         navigator.connection?.dispatchEvent(new Event('change'));
         window.dispatchEvent(new Event(hasSignal() ? 'online' : 'offline'));
     },
+    text: () => window.dispatchEvent(new Event('textsize')),
     scheme: () => [...schemeListeners].forEach((listener) => listener(darkScheme)),
 };
 
@@ -48,6 +49,9 @@ const browsersScheme = realMatchMedia(DARK);
 browsersScheme.addEventListener('change', announce.scheme);
 
 window.device = {
+    get fontScale() {
+        return Number(localStorage.getItem('device/text') ?? 1);
+    },
     set: (name, value) => {
         localStorage.setItem(`device/${name}`, value);
         announce[name]?.();

@@ -38,9 +38,12 @@ if (localStorage.getItem('demo') !== people[0].id) {
         'device/person': 'nobody',
         'device/signal': 'on',
         'device/scheme': 'light',
+        'device/text': '1',
     });
 }
-for (const name of ['person', 'signal', 'scheme']) form.elements[name].value = localStorage.getItem(`device/${name}`);
+for (const name of ['person', 'signal', 'scheme', 'text']) {
+    form.elements[name].value = localStorage.getItem(`device/${name}`);
+}
 
 form.addEventListener('change', ({ target: { name, value } }) => {
     if (name !== 'person') return phone.contentWindow.device.set(name, value);

@@ -28,6 +28,11 @@
                 <label><input type="radio" name="scheme" value="light" /><b>Light</b></label>
                 <label><input type="radio" name="scheme" value="dark" /><b>Dark</b></label>
             </fieldset>
+            <fieldset>
+                <legend>Text size</legend>
+                <label><input type="radio" name="text" value="1" /><b>Usual</b></label>
+                <label><input type="radio" name="text" value="1.3" /><b>130%</b></label>
+            </fieldset>
             <nav><button type="button">Restart the app</button></nav>
         </form>
         <script type="module" src="./frame.js"></script>

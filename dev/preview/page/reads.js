@@ -1,4 +1,4 @@
-// Lets a screenshot show a screen with nothing cached, by noting each react-query client as it mounts.
+// Lets a screenshot show a screen with nothing cached or with long names, by noting each react-query client as it mounts.
 import { QueryClient } from '@tanstack/react-query';
 
 let mounted;
@@ -11,7 +11,17 @@ QueryClient.prototype.mount = function noteAndMount() {
 const isOfAClub = ({ queryKey }) =>
     mounted.getQueryData(['me'])?.memberships.some(({ clubId }) => clubId === queryKey[1]);
 
+const LONG_NAME = 'Christabel Montgomery-Fitzwilliam Okonjo';
+
+const lengthened = (key, value) => (typeof value === 'string' && /(^n|N)ame$|^title$/.test(key) ? LONG_NAME : value);
+
 window.reads = {
+    /** Gives the function that puts them back. */
+    lengthenNames: () => {
+        const before = mounted.getQueriesData({});
+        mounted.setQueriesData({}, (data) => data && JSON.parse(JSON.stringify(data), lengthened));
+        return () => before.forEach(([queryKey, data]) => mounted.setQueryData(queryKey, data));
+    },
     areOfAClub: () => mounted.getQueryCache().getAll().some(isOfAClub),
     forget: () => void mounted.resetQueries({ predicate: isOfAClub }),
 };

@@ -73,6 +73,16 @@ export default {
         },
     },
     settings: { as: 'jamie', go: (phone) => phone.tap('Settings') },
+    'sign-out': {
+        as: 'jamie',
+        go: async (phone) => {
+            for (const name of [/^Messages/, /^Isla Grant /]) await phone.tap(name);
+            await phone.type('Message', 'I can bring the trailer keys.');
+            await phone.setSignal(false);
+            for (const name of ['Back', 'Back', 'Sign up', 'Settings', 'Sign out']) await phone.tap(name);
+            await phone.see('This message will be lost');
+        },
+    },
     details: inAccount(null, 'Signing in'),
     'change-password': inAccount('Change password', 'Save password'),
     'leave-club': inAccount(/^Leave/, 'Leave the club'),

@@ -1,3 +1,5 @@
+import { apiClient } from '../../apiClient.js';
+import { addCrowd } from '../../crowd.js';
 import { openSession, scrollTo } from '../moves.js';
 
 const onSession = (as, which, then) => ({
@@ -13,6 +15,19 @@ const tapping =
     async (phone) => {
         for (const name of names) await phone.tap(name);
     };
+
+// These scenes come last, since they fill the club.
+const crowded = (then) => ({
+    as: 'tom',
+    go: async (phone, demo) => {
+        const { server, club, sessions } = demo;
+        demo.crowd ??= await addCrowd(server.db, club.id, 200, 2000);
+        const signUp = (member) =>
+            apiClient(server.url, member).post(`/sessions/${sessions.supper.id}/attendance`, { state: 'signed_up' });
+        await Promise.all(demo.crowd.map(signUp));
+        await onSession('tom', 'supper', then).go(phone, demo);
+    },
+});
 
 export default {
     home: { as: 'jamie', go: (phone) => phone.see('Sign up') },
@@ -38,4 +53,6 @@ export default {
     cancelled: onSession('owen', 'cancelled', (phone) => phone.see('Credit after')),
     replies: onSession('tom', 'eight', (phone) => scrollTo(phone, 'Replies')),
     cancel: onSession('tom', 'eight', tapping('Cancel this outing')),
+    crowded: crowded((phone) => phone.see('205 signed up')),
+    'crowded-list': crowded(tapping(/ others$/)),
 };

@@ -9,8 +9,8 @@ import WithdrawSheet from './WithdrawSheet';
 
 const CLOSED = { session_full: 'Full', session_started: 'Started' };
 
-/** The member's choices for a session, on Home's hero or in the session's own action bar. */
-const AnswerButtons = ({ session, onHero, onOpen, onAnswering }) => {
+/** The member's choices for a session, on Home's hero or in the session's own action bar, with `children` beside them. */
+const AnswerButtons = ({ session, onHero, onOpen, onAnswering, children }) => {
     const { pending, refused, foresee, answer, undo } = useAnswering(session);
     const [sheet, setSheet] = useState(null);
     const [main, plain] = onHero ? ['heroMain', 'heroPlain'] : ['main', 'plain'];
@@ -42,7 +42,7 @@ const AnswerButtons = ({ session, onHero, onOpen, onAnswering }) => {
             onPress: opening('unavailable'),
         };
         if (state !== 'signed_up') return [{ kind: main, ...joining() }, decline];
-        if (!onHero) return [{ ...withdraw, kind: 'caution', icon: 'exit-outline' }, decline];
+        if (!onHero) return [{ ...withdraw, kind: 'caution', icon: 'exit-outline' }];
         return [
             { kind: main, title: session.mySeat ? 'See line-up' : 'See details', onPress: onOpen },
             { ...withdraw, kind: plain },
@@ -65,6 +65,7 @@ const AnswerButtons = ({ session, onHero, onOpen, onAnswering }) => {
                     {choices().map((choice) => (
                         <Button key={choice.title} fill {...choice} />
                     ))}
+                    {children}
                 </Row>
             )}
             {sheet === 'withdraw' && <WithdrawSheet {...sheetProps} />}

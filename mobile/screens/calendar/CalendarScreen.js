@@ -1,12 +1,10 @@
 import { useMemo, useState } from 'react';
 import { isForSquad } from '../../../rules/sessions';
-import Button from '../../components/Button';
 import Chips from '../../components/Chips';
 import EmptyState from '../../components/EmptyState';
 import QueryList from '../../components/QueryList';
-import Row from '../../components/Row';
 import Screen from '../../components/Screen';
-import Segment from '../../components/Segment';
+import ViewBar from '../../components/ViewBar';
 import { useClubScope, useMay } from '../../src/context/MembershipContext';
 import { useSessionsAround, useSquads } from '../../src/hooks/sessions';
 import { calendarPage, sessionsByDay } from '../../src/utils/calendarPage';
@@ -45,18 +43,17 @@ const CalendarScreen = ({ navigation, route }) => {
 
     const header = (
         <>
-            <Row>
-                <Segment fill label="View" options={VIEWS} value={view} onChange={setView} />
-                {plans && (
-                    <Button
-                        compact
-                        icon="add"
-                        title="New"
-                        label="New session"
-                        onPress={() => navigation.navigate('SessionEditor', { day: chosenDay })}
-                    />
-                )}
-            </Row>
+            <ViewBar
+                options={VIEWS}
+                value={view}
+                onChange={setView}
+                adding={
+                    plans && {
+                        label: 'New session',
+                        onPress: () => navigation.navigate('SessionEditor', { day: chosenDay }),
+                    }
+                }
+            />
             {squads.length > 0 && (
                 <Chips
                     label="Squad"

@@ -12,7 +12,6 @@ import IconTile from '../../components/IconTile';
 import Row from '../../components/Row';
 import { useClubScope } from '../../src/context/MembershipContext';
 import { GAP } from '../../src/theme';
-import { dayInWords } from '../../src/utils/threadLayout';
 
 const PICTURE = 46;
 
@@ -35,7 +34,7 @@ const ConversationRow = ({ channel }) => {
     const { name, unreadCount, overseen, activeAt } = channel;
     const isUnread = unreadCount > 0;
     const preview = previewOf(channel, memberId);
-    const when = time.day(activeAt) === time.day() ? time.clock(activeAt) : dayInWords(activeAt, time);
+    const when = time.day(activeAt) === time.day() ? time.clock(activeAt) : time.nearDay(activeAt);
 
     return (
         <Card

@@ -9,7 +9,6 @@ import { useClubScope } from '../../src/context/MembershipContext';
 import { useIsInFlight } from '../../src/hooks/thread';
 import { TOUCH } from '../../src/theme';
 import { rolesInWords } from '../../src/utils/roleWords';
-import { dayInWords } from '../../src/utils/threadLayout';
 import Bubble from './Bubble';
 import NotSent from './NotSent';
 
@@ -29,7 +28,7 @@ const MessageRow = ({ message, opensDay, opensRun, closesRun, namesAuthor, onCho
         <View style={opensRun ? styles.apart : styles.close}>
             {opensDay && (
                 <AppText size="caps" tone="faint" role="heading" centred style={styles.day}>
-                    {dayInWords(message.createdAt, time)}
+                    {time.nearDay(message.createdAt)}
                 </AppText>
             )}
             {showsAuthor && opensRun && (

@@ -34,7 +34,7 @@ const Unlocking = () => {
                 <InlineNotice
                     isNews
                     title="Sign out of this phone?"
-                    text="You need signal to sign in again. Anything waiting to reach the club is not sent until then."
+                    text="You need signal to sign in again. Answers, results and reports wait until then. Unsent messages are lost."
                 />
             )}
             <Button icon="lock-open-outline" title="Unlock" busy={stage === 'asking'} onPress={ask} />

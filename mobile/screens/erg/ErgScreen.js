@@ -1,9 +1,6 @@
-import { StyleSheet } from 'react-native';
-import Button from '../../components/Button';
 import Loaded from '../../components/Loaded';
-import Row from '../../components/Row';
 import Screen from '../../components/Screen';
-import Segment from '../../components/Segment';
+import ViewBar from '../../components/ViewBar';
 import { useErgEntries, useErgResults } from '../../src/hooks/erg';
 import { useChallenge } from '../../src/hooks/globe';
 import Challenge from '../globe/Challenge';
@@ -23,22 +20,12 @@ const ErgScreen = ({ navigation, route }) => {
 
     const header = (
         <>
-            <Row>
-                <Segment
-                    fill
-                    label="View"
-                    options={VIEWS}
-                    value={view}
-                    onChange={(chosen) => navigation.setParams({ view: chosen })}
-                />
-                <Button
-                    icon="add"
-                    title="New"
-                    label="New result"
-                    onPress={() => navigation.navigate('ErgEditor')}
-                    style={styles.add}
-                />
-            </Row>
+            <ViewBar
+                options={VIEWS}
+                value={view}
+                onChange={(chosen) => navigation.setParams({ view: chosen })}
+                adding={{ label: 'New result', onPress: () => navigation.navigate('ErgEditor') }}
+            />
             {refused.map((entry) => (
                 <ErgRefusal key={entry.key} entry={entry} />
             ))}
@@ -58,9 +45,5 @@ const ErgScreen = ({ navigation, route }) => {
         </Screen>
     );
 };
-
-const styles = StyleSheet.create({
-    add: { minHeight: 46, paddingRight: 16 },
-});
 
 export default ErgScreen;

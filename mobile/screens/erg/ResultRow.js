@@ -9,7 +9,7 @@ import Row from '../../components/Row';
 import Tap from '../../components/Tap';
 import { useClubScope } from '../../src/context/MembershipContext';
 import { GUTTER } from '../../src/theme';
-import { dayInWords, effortInWords, PB, scoreInWords, workoutInWords } from '../../src/utils/ergWords';
+import { effortInWords, PB, scoreInWords, workoutInWords } from '../../src/utils/ergWords';
 import { PENDING } from '../../src/utils/sessionWords';
 
 const SYNC_NOTES = { pending: 'not in logbook yet', sent: 'sent to logbook' };
@@ -30,7 +30,7 @@ const ResultRow = ({ result, isBeaten }) => {
         result.syncState === 'failed' && NOT_SENT,
     ].filter(Boolean);
     const [title, score, effort] = [workoutInWords(result), scoreInWords(scoreOf(result)), effortInWords(result)];
-    const detail = [dayInWords(result.date, time), noteOn(result, isBeaten)].filter(Boolean).join(' · ');
+    const detail = [time.nearDay(result.date), noteOn(result, isBeaten)].filter(Boolean).join(' · ');
     const Surface = result.isPending ? View : Tap;
 
     return (

@@ -4,6 +4,7 @@ import AppText from '../../components/AppText';
 import ChoiceRow from '../../components/ChoiceRow';
 import DiscardGuard from '../../components/DiscardGuard';
 import Field from '../../components/Field';
+import InlineNotice from '../../components/InlineNotice';
 import Labelled from '../../components/Labelled';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
@@ -21,34 +22,10 @@ const MEANINGS = {
     unsafe: 'It goes out of service, and its bookings are cancelled',
 };
 
-const ReportDamageScreen = ({ navigation, route }) => {
-    const { boatId, refusedKey } = route.params;
-    const boat = useBoat(boatId).data;
-    const refused = useUnsentReports(boatId).find((entry) => entry.key === refusedKey);
-    const queue = useQueueReport(boat, refused);
-    const form = useSchemaForm({
-        schema,
-        initialValues: { boatId, description: '', severity: null, photoPath: null, ...refused?.body },
-        onSubmit: (report) => queue(report).then(() => navigation.goBack()),
-    });
-    const photo = bindField(form, 'photoPath');
+const Words = ({ form }) => {
     const severity = bindField(form, 'severity');
-
-    const footer = (
-        <>
-            {form.submitCount > 0 && !form.isValid && (
-                <AppText size="small" tone="red" centred>
-                    Not sent yet: something above is missing.
-                </AppText>
-            )}
-            <SubmitButton form={form} title="Send the report" />
-        </>
-    );
     return (
-        <Screen isForm title="Damage" subtitle={boat?.name} footer={footer}>
-            <Labelled label="Photo" error={photo.error}>
-                <PhotoField onChange={photo.onChange} />
-            </Labelled>
+        <>
             <Field
                 multiline
                 label="What is damaged?"
@@ -69,6 +46,46 @@ const ReportDamageScreen = ({ navigation, route }) => {
                     ))}
                 </RowGroup>
             </Labelled>
+        </>
+    );
+};
+
+const ReportDamageScreen = ({ navigation, route }) => {
+    const { boatId, refusedKey } = route.params;
+    const boat = useBoat(boatId).data;
+    const refused = useUnsentReports(boatId).find((entry) => entry.key === refusedKey);
+    const queue = useQueueReport(boat, refused);
+    const form = useSchemaForm({
+        schema,
+        initialValues: { boatId, description: '', severity: null, photoPath: null, ...refused?.body },
+        onSubmit: (report) => queue(report).then(() => navigation.goBack()),
+    });
+    const photo = bindField(form, 'photoPath');
+
+    const footer = (
+        <>
+            {form.submitCount > 0 && !form.isValid && (
+                <AppText size="small" tone="red" centred>
+                    Not sent yet: something above is missing.
+                </AppText>
+            )}
+            <SubmitButton form={form} title="Send the report" />
+        </>
+    );
+    return (
+        <Screen isForm title="Damage" subtitle={boat?.name} footer={footer}>
+            <Labelled label="Photo" error={photo.error}>
+                <PhotoField onChange={photo.onChange} />
+            </Labelled>
+            {refused?.refusal.damageId ? (
+                <InlineNotice
+                    title="Only the photo is missing"
+                    text="The club already has your words."
+                    note={`“${refused.body.description}”`}
+                />
+            ) : (
+                <Words form={form} />
+            )}
             <DiscardGuard form={form} />
         </Screen>
     );

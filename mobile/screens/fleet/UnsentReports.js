@@ -1,23 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import Button from '../../components/Button';
 import InlineNotice from '../../components/InlineNotice';
+import RefusedEntry from '../../components/RefusedEntry';
 import { useUnsentReports } from '../../src/hooks/damage';
 import { useIsOffline } from '../../src/hooks/useIsOffline';
-import { useOutbox } from '../../src/hooks/useOutbox';
 
 const Refused = ({ entry }) => {
     const navigation = useNavigation();
-    const { dismiss } = useOutbox();
     const retake = () => navigation.navigate('ReportDamage', { boatId: entry.body.boatId, refusedKey: entry.key });
     return (
-        <InlineNotice
-            isNews
-            tone="red"
+        <RefusedEntry
+            entry={entry}
+            noun="report"
             title={`Not reported: ${entry.label}`}
-            text={entry.refusal.message}
             note={`“${entry.body.description}”`}
-            action={<Button kind="link" compact title="Take another photo" onPress={retake} />}
-            onDismiss={() => dismiss(entry)}
+            remedy={{ title: 'Take another photo', onPress: retake }}
+            whyLost="The fleet manager will not be told of the damage."
         />
     );
 };

@@ -1,10 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
-import { useCallback, useState, useSyncExternalStore } from 'react';
+import { useCallback, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import InlineNotice from '../../components/InlineNotice';
+import { useIsInView } from '../../src/hooks/useIsInView';
 import { CameraPreview, useBackCamera } from '../../src/services/camera';
 import { previewOf } from '../../src/services/photoFiles';
 import { GAP, GUTTER, radius, themedStyles, tint } from '../../src/theme';
@@ -12,8 +11,7 @@ import { GAP, GUTTER, radius, themedStyles, tint } from '../../src/theme';
 const Viewfinder = ({ onChange }) => {
     const styles = useStyles();
     const camera = useBackCamera();
-    const isFocused = useIsFocused();
-    const isInFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+    const isInView = useIsInView();
     const [uri, setUri] = useState(null);
     const [hasFailed, setFailed] = useState(false);
 
@@ -41,12 +39,7 @@ const Viewfinder = ({ onChange }) => {
             <View style={styles.frame}>
                 {!camera.device && <AppText tone="second">No camera found</AppText>}
                 {camera.device && !uri && (
-                    <CameraPreview
-                        camera={camera}
-                        isActive={isFocused && isInFront}
-                        onError={fail}
-                        style={StyleSheet.absoluteFill}
-                    />
+                    <CameraPreview camera={camera} isActive={isInView} onError={fail} style={StyleSheet.absoluteFill} />
                 )}
                 {uri && <Image accessible aria-label="Your photo" source={{ uri }} style={StyleSheet.absoluteFill} />}
                 {camera.device && <Button {...button} style={styles.shutter} />}

@@ -7,6 +7,7 @@ import { useAnswering } from '../../src/hooks/answering';
 import { openInTab } from '../../src/utils/openInTab';
 import AnswerButtons from '../answering/AnswerButtons';
 import AnswerRefusal from '../answering/AnswerRefusal';
+import SessionLinks from './SessionLinks';
 
 const whyFull = ({ capacity, coachName, myAnswer }) => {
     const taken = capacity === 1 ? 'The only place is taken.' : `All ${capacity} places are taken.`;
@@ -38,7 +39,9 @@ const AnswerBar = ({ session }) => {
                     onPress={() => openInTab(navigation, 'Calendar')}
                 />
             ) : (
-                <AnswerButtons session={session} />
+                <AnswerButtons session={session}>
+                    {session.myAnswer.state === 'signed_up' && <SessionLinks inBar session={session} />}
+                </AnswerButtons>
             )}
         </>
     );

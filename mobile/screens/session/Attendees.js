@@ -16,7 +16,7 @@ import PeopleSheet from './PeopleSheet';
 const MOST_NAMED = 6;
 const FACE = 30;
 
-const Attendees = ({ session }) => {
+const Attendees = ({ session, isOver }) => {
     const { memberId } = useClubScope();
     const [isListing, setListing] = useState(false);
     const isMe = (person) => person.memberId === memberId;
@@ -31,7 +31,7 @@ const Attendees = ({ session }) => {
             <Row spread>
                 <AppText size="bold">{headcount(session)}</AppText>
                 <AppText size={isFull ? 'label' : 'small'} tone={isFull ? 'amber' : 'second'}>
-                    {placesInWords(session)}
+                    {!isOver && placesInWords(session)}
                 </AppText>
             </Row>
             {session.capacity !== null && (

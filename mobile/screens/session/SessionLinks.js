@@ -6,7 +6,7 @@ import { addToCalendar } from '../../src/services/calendar';
 import { sessionLink, shareSession } from '../../src/services/share';
 import { showToast } from '../../src/services/toast';
 
-const SessionLinks = ({ session }) => {
+const SessionLinks = ({ session, inBar }) => {
     const { time } = useClubScope();
     const share = () => shareSession(session, time);
 
@@ -18,16 +18,16 @@ const SessionLinks = ({ session }) => {
         return share();
     };
 
-    return (
-        <RowGroup across>
-            <Button kind="link" icon="calendar-outline" title="Add to calendar" onPress={add} style={styles.link} />
-            <Button kind="link" icon="share-outline" title="Share" onPress={share} style={styles.link} />
-        </RowGroup>
-    );
+    const links = [
+        { icon: 'calendar-outline', title: 'Add to calendar', onPress: add },
+        { icon: 'share-outline', title: 'Share', onPress: share },
+    ].map((link) => <Button key={link.title} kind="link" stacked={inBar} style={!inBar && styles.inPage} {...link} />);
+
+    return inBar ? links : <RowGroup across>{links}</RowGroup>;
 };
 
 const styles = StyleSheet.create({
-    link: { flexGrow: 1, flexShrink: 1, minHeight: 50 },
+    inPage: { flexGrow: 1, flexShrink: 1, minHeight: 50 },
 });
 
 export default SessionLinks;

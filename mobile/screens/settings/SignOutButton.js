@@ -4,12 +4,15 @@ import Button from '../../components/Button';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import ListRow from '../../components/ListRow';
 import { useSignOut } from '../../src/hooks/account';
+import { useUnsentWords } from '../../src/hooks/thread';
 import { useOutboxEntries } from '../../src/hooks/useOutbox';
 import { isWaiting } from '../../src/services/outbox/openOutbox';
 
 const SignOutButton = () => {
     const signOut = useSignOut();
     const waiting = useOutboxEntries(isWaiting);
+    const unsent = useUnsentWords();
+    const count = waiting.length + unsent.length;
     const [isAsking, setAsking] = useState(false);
 
     return (
@@ -18,19 +21,36 @@ const SignOutButton = () => {
                 kind="plain"
                 icon="log-out-outline"
                 title="Sign out"
-                onPress={waiting.length > 0 ? () => setAsking(true) : signOut}
+                onPress={count > 0 ? () => setAsking(true) : signOut}
             />
             {isAsking && (
                 <ConfirmSheet
-                    title={`${counted(waiting.length, 'thing has', 'things have')} not reached the club`}
-                    text="If you sign out now, nothing is sent until you next sign in on this phone."
+                    title={`${counted(count, 'thing has', 'things have')} not reached the club`}
                     confirm="Sign out anyway"
                     keep="Stay signed in"
                     onConfirm={signOut}
                     onClose={() => setAsking(false)}
                 >
                     {waiting.map((entry) => (
-                        <ListRow key={entry.key} bare icon="time-outline" tone="amber" title={entry.label} />
+                        <ListRow
+                            key={entry.key}
+                            bare
+                            icon="time-outline"
+                            tone="amber"
+                            title={entry.label}
+                            detail="Not sent until you next sign in on this phone"
+                        />
+                    ))}
+                    {unsent.map((words, index) => (
+                        <ListRow
+                            key={index}
+                            bare
+                            icon="chatbubble-outline"
+                            tone="red"
+                            title="This message will be lost"
+                            detail={`“${words}”`}
+                            detailLines={2}
+                        />
                     ))}
                 </ConfirmSheet>
             )}

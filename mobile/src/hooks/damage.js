@@ -31,14 +31,13 @@ export const useUnsentReports = (boatId) => {
     );
 };
 
-/** Puts a report in the outbox, in place of the `refused` one that it corrects, if any. */
+/** Puts a report in the outbox, in place of any `refused` one. If the club has that one's words, only the photo goes. */
 export const useQueueReport = (boat, refused) => {
     const { clubId } = useClubScope();
     const outbox = useOutbox();
 
     return async ({ photoPath, ...body }) => {
-        // With the same words, the new photo completes the report that the club already has.
-        const damageId = JSON.stringify(body) === JSON.stringify(refused?.body) ? refused.refusal.damageId : undefined;
+        const damageId = refused?.refusal.damageId;
         try {
             const photoName = await keepPhoto(photoPath);
             await outbox.add({ kind: 'damage', clubId, label: `Damage to ${boat.name}`, body, photoName, damageId });

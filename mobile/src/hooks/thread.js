@@ -1,15 +1,16 @@
-import { useIsFocused } from '@react-navigation/native';
-import { focusManager, skipToken, useQuery } from '@tanstack/react-query';
-import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { v4 as newId } from 'uuid';
 import { useStore } from 'zustand';
 import { markThreadRead, readMessages } from '../api/chat';
 import { useAccount } from '../context/AccountContext';
 import { useClubScope } from '../context/MembershipContext';
+import { isTyped } from '../services/cache';
 import { inFlight, unsentMessages } from '../services/unsentMessages';
 import { NEVER_KEPT, useBlocked, useIsOfficer } from './chat';
 import { useClubPages } from './useClubQuery';
 import { useIsConnected } from './useIsConnected';
+import { useIsInView } from './useIsInView';
 import { useSave } from './useSave';
 
 const MESSAGES_A_PAGE = 40;
@@ -79,13 +80,10 @@ export const useThread = (channelId, view) => {
 
 export const useIsInFlight = (message) => useStore(inFlight, ({ ids }) => ids.includes(message.id));
 
-const isInFront = () => focusManager.isFocused();
-
 /** Marks what has been shown as read, while the thread is on screen and the app is in front. */
 export const useMarkingRead = ({ id, unreadCount }, upToSeq) => {
     const { mutate: markRead } = useSave(markThreadRead, ['channels']);
-    const isOnScreen = useIsFocused();
-    const isDue = useSyncExternalStore(focusManager.subscribe, isInFront) && isOnScreen && unreadCount > 0;
+    const isDue = useIsInView() && unreadCount > 0;
     const isConnected = useIsConnected();
 
     useEffect(() => {
@@ -105,3 +103,12 @@ export const useDraft = (channelId) => {
     };
     return [draft, keepDraft];
 };
+
+/** The words of every draft and unsent message, in any of the account's clubs. */
+export const useUnsentWords = () =>
+    useAccount()
+        .queryClient.getQueriesData({ predicate: isTyped })
+        .flatMap(([, typed = []]) =>
+            Array.isArray(typed) ? typed.filter(({ seq }) => !seq).map(({ body }) => body) : typed,
+        )
+        .filter((words) => words.trim());

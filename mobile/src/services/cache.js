@@ -17,12 +17,15 @@ const keysOf = async (accountId) => (await storage.getAllKeys()).filter((key) =>
 const worthKeeping = (data) =>
     data?.pageParams ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data;
 
+/** Drafts and unsent messages are on no server, so they are never dropped to make room or for a new format. */
+export const isTyped = ({ queryKey }) => ['draft', 'unsent'].includes(queryKey[0]);
+
 const restore = async (queryClient, accountId) => {
     const stored = Object.entries(await storage.getMany(await keysOf(accountId)))
         .map(([key, text]) => ({ key, ...JSON.parse(text) }))
-        .sort((a, b) => b.updatedAt - a.updatedAt);
+        .sort((a, b) => isTyped(b) - isTyped(a) || b.updatedAt - a.updatedAt);
     for (const { format, queryKey, data, updatedAt } of stored.slice(0, MOST_QUERIES_KEPT)) {
-        if (format === FORMAT) queryClient.setQueryData(queryKey, data, { updatedAt });
+        if (format === FORMAT || isTyped({ queryKey })) queryClient.setQueryData(queryKey, data, { updatedAt });
     }
     await queryClient.invalidateQueries({ refetchType: 'none' });
     await storage.removeMany(stored.slice(MOST_QUERIES_KEPT).map(({ key }) => key));

@@ -24,8 +24,6 @@ export const gainInWords = (score, beaten) => {
     return `${gain < 600 ? `${(gain / 10).toFixed(1)} s` : ergClock(gain)} faster`;
 };
 
-export const dayInWords = (date, time) => (date === time.day() ? 'Today' : time.shortDay(date));
-
 export const resultLabel = (result, time) =>
     `${workoutInWords(result)}, ${scoreInWords(scoreOf(result))}, ${time.shortDay(result.date)}`;
 

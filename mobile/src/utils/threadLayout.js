@@ -19,7 +19,3 @@ export const placeInThread = (messages, index, time) => {
         closesRun: !isSameRun(time, message, newer),
     };
 };
-
-export const dayInWords = (instant, time) =>
-    ({ [time.day()]: 'Today', [time.day(time.at().subtract(1, 'day'))]: 'Yesterday' })[time.day(instant)] ??
-    time.shortDay(instant);

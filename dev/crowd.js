@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { given, sql } from '../../backend/database/sql.js';
-import { postEntries } from '../../backend/features/payments/ledgerQueries.js';
-import { digest, randomToken } from '../../backend/support/secrets.js';
+import { given, sql } from '../backend/database/sql.js';
+import { postEntries } from '../backend/features/payments/ledgerQueries.js';
+import { digest, randomToken } from '../backend/support/secrets.js';
 
 /** Adds signed-in members straight to the database, since hashing thousands of passwords takes minutes. */
 export const addCrowd = async (db, clubId, size, balancePence = 0) => {
