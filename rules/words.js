@@ -6,3 +6,5 @@ export const listed = (items) =>
     items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}` : items.join('');
 
 export const firstName = (name) => name.trim().split(/\s+/)[0];
+
+export const byName = (a, b) => a.name.localeCompare(b.name);

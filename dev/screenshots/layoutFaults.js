@@ -30,7 +30,7 @@ export const layoutFaults = () => {
             range.setStart(text, index);
             range.setEnd(text, index + word.length);
             const boxes = [...range.getClientRects()];
-            const isAddress = /@|\w\.\w+\.\w/.test(word);
+            const isAddress = /@|:\/\/|\.gov/.test(text.data);
             if (!isAddress && boxes.some(({ top }) => top !== boxes[0].top)) faults.push(`split: ${word}`);
             if (boxes.some((box) => isCutOff(box, text.parentElement))) faults.push(`cut off: ${word}`);
         }

@@ -1,13 +1,17 @@
 import { Text } from 'react-native';
 import { typeScale, useColours } from '../src/theme';
 
-/** `size` is a step of the type scale, and `tone` a colour of the palette. */
-const AppText = ({ size = 'body', tone = 'ink', centred, lines, style, ...props }) => {
+// Text follows the phone's setting up to this size, so what is already large grows least.
+const LARGEST_GROWN = 30;
+
+/** `size` is a step of the type scale, and `tone` a colour of the palette. Text that `fits` shrinks to one line. */
+const AppText = ({ size = 'body', tone = 'ink', centred, fits, lines, style, ...props }) => {
     const colours = useColours();
     return (
         <Text
-            numberOfLines={lines}
-            maxFontSizeMultiplier={2}
+            numberOfLines={fits ? 1 : lines}
+            adjustsFontSizeToFit={fits}
+            maxFontSizeMultiplier={Math.min(2, Math.max(1, LARGEST_GROWN / typeScale[size].fontSize))}
             style={[
                 typeScale[size],
                 { color: colours[tone], flexShrink: 1 },

@@ -80,10 +80,10 @@ const styles = StyleSheet.create({
         borderWidth: 1,
         borderRadius: radius.button,
     },
-    fill: { flex: 1 },
+    fill: { flex: 1, alignSelf: 'stretch', paddingHorizontal: 8 },
     compact: { minHeight: TOUCH },
     link: { minHeight: TOUCH, paddingHorizontal: 2 },
-    stacked: { flexDirection: 'column', gap: 0, maxWidth: '36%', paddingHorizontal: 6, paddingVertical: 0 },
+    stacked: { flexDirection: 'column', gap: 0, maxWidth: '30%', paddingHorizontal: 4, paddingVertical: 0 },
     title: { fontWeight: '700' },
 });
 

@@ -2,6 +2,11 @@ import Icon from './Icon';
 import ListRow from './ListRow';
 import Tap from './Tap';
 
+const MARKS = {
+    radio: { on: 'checkmark-circle', off: 'ellipse-outline' },
+    checkbox: { on: 'checkbox', off: 'square-outline' },
+};
+
 /** A list row that is chosen or not: one of a set, or with the role 'checkbox' one of several. */
 const ChoiceRow = ({ role = 'radio', isChosen, disabled, onPress, ...row }) => (
     <Tap
@@ -16,11 +21,7 @@ const ChoiceRow = ({ role = 'radio', isChosen, disabled, onPress, ...row }) => (
             titleTone={disabled ? 'faint' : 'ink'}
             trailing={
                 !disabled && (
-                    <Icon
-                        name={isChosen ? 'checkmark-circle' : 'ellipse-outline'}
-                        size={24}
-                        tone={isChosen ? 'blue' : 'outline'}
-                    />
+                    <Icon name={MARKS[role][isChosen ? 'on' : 'off']} size={24} tone={isChosen ? 'blue' : 'outline'} />
                 )
             }
             {...row}

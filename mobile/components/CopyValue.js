@@ -26,10 +26,12 @@ const CopyValue = ({ label, value, fill }) => {
     return (
         <Tap label={`Copy ${label.toLowerCase()}, ${value}`} onPress={copy} style={[styles.cell, fill && styles.fill]}>
             <Column fill>
-                <AppText size="tiny" tone={isCopied ? 'green' : 'faint'}>
+                <AppText size="tiny" fits={fill} tone={isCopied ? 'green' : 'faint'}>
                     {isCopied ? 'Copied' : label}
                 </AppText>
-                <AppText size="bold">{value}</AppText>
+                <AppText size="bold" fits={fill}>
+                    {value}
+                </AppText>
             </Column>
             <Icon name={isCopied ? 'checkmark' : 'copy-outline'} tone={isCopied ? 'green' : 'blue'} />
         </Tap>

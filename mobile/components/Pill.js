@@ -10,7 +10,7 @@ const Pill = ({ label, icon, tone = 'second', onHero }) => {
     return (
         <Row gap={4} style={[styles.pill, { backgroundColor: onHero ? colours.onColour : tint(colours[tone]) }]}>
             {icon && <Icon name={icon} size={13} tone={ink} />}
-            <AppText size="tiny" tone={ink} lines={1} style={styles.label}>
+            <AppText size="tiny" tone={ink} style={styles.label}>
                 {label}
             </AppText>
         </Row>
@@ -18,7 +18,7 @@ const Pill = ({ label, icon, tone = 'second', onHero }) => {
 };
 
 const styles = StyleSheet.create({
-    pill: { minHeight: 24, maxWidth: '100%', paddingHorizontal: 9, borderRadius: radius.round },
+    pill: { minHeight: 24, maxWidth: '100%', paddingHorizontal: 9, paddingVertical: 2, borderRadius: radius.card },
     label: { fontWeight: '700' },
 });
 

@@ -18,7 +18,12 @@ const Segment = ({ label, options, value, onChange, fill }) => {
                         onPress={() => onChange(option.value)}
                         style={[styles.option, isChosen && styles.chosen]}
                     >
-                        <AppText size={isChosen ? 'bold' : 'strong'} tone={isChosen ? 'onColour' : 'second'} centred>
+                        <AppText
+                            size={isChosen ? 'bold' : 'strong'}
+                            tone={isChosen ? 'onColour' : 'second'}
+                            centred
+                            fits
+                        >
                             {option.label}
                         </AppText>
                     </Tap>
@@ -36,7 +41,7 @@ const useStyles = themedStyles((colours) => ({
         borderColor: colours.line,
         backgroundColor: colours.card,
     },
-    option: { flex: 1, borderRadius: radius.field, borderWidth: 3, borderColor: colours.card },
+    option: { flex: 1, paddingHorizontal: 3, borderRadius: radius.field, borderWidth: 3, borderColor: colours.card },
     chosen: { backgroundColor: colours.blue },
 }));
 

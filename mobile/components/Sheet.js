@@ -10,6 +10,8 @@ import Column from './Column';
 import IconButton from './IconButton';
 import Row from './Row';
 
+const LONG_TITLE = 30;
+
 /**
  * A sheet that is open while it is mounted. Its `footer` stays in view as the rest scrolls.
  * With `hasTyping` it asks before closing. Pass `scrolls={false}` for a child that is a list of its own.
@@ -55,8 +57,8 @@ const Sheet = ({ title, subtitle, footer, hasTyping, scrolls = true, onClose, ch
                 >
                     <View style={styles.grip} />
                     <Row top style={styles.inset}>
-                        <Column fill gap={2}>
-                            <AppText size="heading" role="heading">
+                        <Column fill gap={2} style={styles.titles}>
+                            <AppText size={title.length > LONG_TITLE ? 'subheading' : 'heading'} role="heading">
                                 {title}
                             </AppText>
                             {Boolean(subtitle) && (
@@ -77,7 +79,7 @@ const Sheet = ({ title, subtitle, footer, hasTyping, scrolls = true, onClose, ch
                     ) : (
                         children
                     )}
-                    <Column gap={8} style={styles.inset}>
+                    <Column gap={8} style={[styles.inset, styles.footer]}>
                         {stage === 'asking' ? question : footer}
                     </Column>
                 </View>
@@ -105,7 +107,9 @@ const useStyles = themedStyles((colours) => ({
         backgroundColor: colours.outline,
     },
     inset: { paddingHorizontal: 20 },
-    content: { paddingTop: GAP, paddingBottom: GUTTER, gap: 14 },
+    content: { paddingTop: GAP, paddingBottom: 8, gap: 14 },
+    titles: { alignSelf: 'center' },
+    footer: { paddingTop: 8 },
     close: { borderRadius: radius.round, backgroundColor: tint(colours.second) },
 }));
 

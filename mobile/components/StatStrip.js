@@ -23,10 +23,10 @@ const StatStrip = ({ stats, size = 'heading' }) => {
                         style={[styles.cell, isTight && styles.tight]}
                     >
                         <Column fill gap={2} style={isTight && styles.valueFirst}>
-                            <AppText size={isTight ? 'tiny' : 'caps'} tone="faint" centred={isTight}>
+                            <AppText size={isTight ? 'tiny' : 'caps'} tone="faint" fits centred={isTight}>
                                 {label}
                             </AppText>
-                            <AppText size={size} tone={tone} centred={isTight} lines={1} adjustsFontSizeToFit>
+                            <AppText size={size} tone={tone} centred={isTight} fits>
                                 {value}
                             </AppText>
                         </Column>

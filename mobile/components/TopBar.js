@@ -19,6 +19,7 @@ const TopBar = ({ title, subtitle, isForm, actions }) => {
     const { key } = useRoute();
     const isFirst = useNavigationState((state) => state.routes[0].key === key);
     const membership = useMembership();
+    const showsUnread = actions === undefined && membership && !isForm;
 
     return (
         <View style={[styles.bar, { paddingTop: top }]}>
@@ -37,8 +38,8 @@ const TopBar = ({ title, subtitle, isForm, actions }) => {
                         </Tap>
                     )}
                 </Row>
-                <Column fill>
-                    <AppText size="subheading" role="heading" centred lines={1}>
+                <Column style={styles.titles}>
+                    <AppText size="subheading" role="heading" centred lines={1} maxFontSizeMultiplier={1.2}>
                         {title}
                     </AppText>
                     {Boolean(subtitle) && (
@@ -47,8 +48,8 @@ const TopBar = ({ title, subtitle, isForm, actions }) => {
                         </AppText>
                     )}
                 </Column>
-                <Row gap={0} style={[styles.side, styles.actions]}>
-                    {actions === undefined ? membership && !isForm && <UnreadButtons /> : actions}
+                <Row gap={0} style={[styles.side, styles.actions, showsUnread && styles.twoActions]}>
+                    {showsUnread ? <UnreadButtons /> : actions}
                 </Row>
             </Row>
         </View>
@@ -58,7 +59,10 @@ const TopBar = ({ title, subtitle, isForm, actions }) => {
 const useStyles = themedStyles((colours) => ({
     bar: { backgroundColor: colours.card, borderBottomWidth: 1, borderBottomColor: colours.line },
     content: { minHeight: 52, paddingHorizontal: 8 },
-    side: { width: TOUCH * 2 },
+    // The title is centred until it needs the room that a side is not using.
+    side: { flex: 1, minWidth: TOUCH },
+    titles: { flexShrink: 1 },
+    twoActions: { minWidth: TOUCH * 2 },
     actions: { justifyContent: 'flex-end' },
     avatar: { paddingLeft: 8 },
 }));

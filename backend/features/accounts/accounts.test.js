@@ -276,7 +276,10 @@ describe('shared links', () => {
             assert.doesNotMatch(page, /<b>|Seat racing|Margaret|Jamie/);
             assert.equal(page.includes(club.joinCode), path.includes(club.joinCode));
         }
-        assert.deepEqual(await visitor.get(`/invitations/${club.joinCode}`), { clubName: 'Oars <b> & Co' });
+        assert.deepEqual(await visitor.get(`/invitations/${club.joinCode}`), {
+            clubId: club.id,
+            clubName: 'Oars <b> & Co',
+        });
     });
 
     test('one that is unknown or cut short gets a page that says so', async () => {

@@ -185,6 +185,7 @@ test('the overview counts roles, juniors and people waiting, and says what is no
         hasSessions: true,
         hasBoats: false,
         hasMail: false,
+        hasRiver: false,
         hasWeather: false,
     });
 });

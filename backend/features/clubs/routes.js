@@ -36,6 +36,7 @@ export default [
         handle: async ({ db, club, gateways }) => ({
             ...(await readOverview(db, club.id, clubTime(club.timeZone).day())),
             hasMail: Boolean(gateways.mail),
+            hasRiver: Boolean(gateways.river),
             hasWeather: Boolean(gateways.weather),
         }),
     },

@@ -9,6 +9,9 @@ export default [
         method: 'get',
         path: '/invitations/:code',
         access: 'public',
-        handle: async (call) => ({ clubName: found(await findInvitingClub(call), 'club').name }),
+        handle: async (call) => {
+            const { id, name } = found(await findInvitingClub(call), 'club');
+            return { clubId: id, clubName: name };
+        },
     },
 ];

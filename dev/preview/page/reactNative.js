@@ -1,5 +1,5 @@
-// react-native-web, with the phone's text size, which it leaves out.
-import { useSyncExternalStore } from 'react';
+// react-native-web, with the phone's text size and its shrinking of text to fit, which it leaves out.
+import { useLayoutEffect, useRef, useSyncExternalStore } from 'react';
 import * as Web from 'react-native-web';
 
 export * from 'react-native-web';
@@ -20,7 +20,25 @@ const scalable = (Component) =>
         return <Component {...props} style={[style, scaled]} />;
     };
 
-export const Text = scalable(Web.Text);
+const FittedText = (props) => {
+    const text = useRef(null);
+    useLayoutEffect(() => {
+        const { current: element } = text;
+        const fit = () => {
+            let size = Web.StyleSheet.flatten(props.style).fontSize;
+            do element.style.fontSize = `${size}px`;
+            while (element.scrollWidth > element.clientWidth && (size -= 0.5) > 4);
+        };
+        const watch = new ResizeObserver(() => requestAnimationFrame(fit));
+        watch.observe(element);
+        return () => watch.disconnect();
+    });
+    return <Web.Text {...props} ref={text} />;
+};
+
+export const Text = scalable((props) =>
+    props.adjustsFontSizeToFit ? <FittedText {...props} /> : <Web.Text {...props} />,
+);
 
 export const TextInput = Object.assign(scalable(Web.TextInput), { State: Web.TextInput.State });
 

@@ -46,6 +46,7 @@ export default {
     session: onSession('zoe', 'eight', (phone) => phone.see("You're in seat 6")),
     withdraw: onSession('zoe', 'eight', tapping('Withdraw')),
     attendees: onSession('zoe', 'eight', tapping(/ others$/)),
+    crew: onSession('zoe', 'eight', tapping(/^Kingfisher/)),
     full: onSession('jamie', 'full', (phone) => phone.see('Stroke')),
     unavailable: onSession('jamie', 'steady', (phone) => phone.tap("Can't make it").then(() => phone.choose('Away'))),
     short: onSession('meg', 'steady', (phone) => phone.tap('Sign up').then(() => phone.see('Top up'))),

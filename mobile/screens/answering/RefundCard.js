@@ -8,6 +8,17 @@ import ListRow from '../../components/ListRow';
 import Row from '../../components/Row';
 import { GAP, GUTTER, themedStyles } from '../../src/theme';
 
+const Credit = ({ label, pence, tone, style }) => (
+    <Column fill accessible>
+        <AppText fits size="caps" tone="faint" style={style}>
+            {label}
+        </AppText>
+        <AppText fits size="heading" tone={tone} style={style}>
+            {pounds(pence)}
+        </AppText>
+    </Column>
+);
+
 /** A refund, made or about to be, with the credit before and after it. */
 const RefundCard = ({ beforePence, afterPence, ...row }) => {
     const styles = useStyles();
@@ -16,23 +27,9 @@ const RefundCard = ({ beforePence, afterPence, ...row }) => {
             <ListRow tone="green" {...row} />
             <Divider />
             <Row spread style={styles.sum}>
-                <Column accessible>
-                    <AppText size="caps" tone="faint">
-                        Credit before
-                    </AppText>
-                    <AppText size="heading" tone="second">
-                        {pounds(beforePence)}
-                    </AppText>
-                </Column>
+                <Credit label="Credit before" pence={beforePence} tone="second" />
                 <Icon name="arrow-forward" tone="faint" />
-                <Column accessible style={styles.after}>
-                    <AppText size="caps" tone="faint">
-                        Credit after
-                    </AppText>
-                    <AppText size="heading" tone="green">
-                        {pounds(afterPence)}
-                    </AppText>
-                </Column>
+                <Credit label="Credit after" pence={afterPence} tone="green" style={styles.after} />
             </Row>
         </Card>
     );
@@ -40,7 +37,7 @@ const RefundCard = ({ beforePence, afterPence, ...row }) => {
 
 const useStyles = themedStyles((colours) => ({
     sum: { paddingHorizontal: GUTTER, paddingVertical: GAP, backgroundColor: colours.page },
-    after: { alignItems: 'flex-end' },
+    after: { textAlign: 'right' },
 }));
 
 export default RefundCard;

@@ -41,6 +41,7 @@ const CalendarScreen = ({ navigation, route }) => {
         chooseDay(days.includes(today) ? today : days[0]);
     };
 
+    const nextStep = plans ? 'Add one with New.' : `Try the next ${view}${squad ? ' or another squad' : ''}.`;
     const header = (
         <>
             <ViewBar
@@ -82,7 +83,7 @@ const CalendarScreen = ({ navigation, route }) => {
                     <EmptyState
                         icon="calendar-outline"
                         title="Nothing planned"
-                        text={`There are no sessions from ${time.shortDay(chosenDay)} to the end of the ${view}. Try the next ${view}${squad ? ' or another squad' : ''}.`}
+                        text={`There are no sessions from ${time.shortDay(chosenDay)} to the end of the ${view}. ${nextStep}`}
                     />
                 }
             />

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { counted } from '../../../rules/words';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
@@ -7,8 +7,10 @@ import Pager from '../../components/Pager';
 import Row from '../../components/Row';
 import Tap from '../../components/Tap';
 import { useClubScope } from '../../src/context/MembershipContext';
-import { radius, themedStyles } from '../../src/theme';
+import { GUTTER, radius, themedStyles, TOUCH } from '../../src/theme';
 import DayMark, { markFor, MARKS } from './DayMark';
+
+const WEEK_WIDTH = 7 * TOUCH + 6;
 
 const Day = ({ day, today, isChosen, sessions = [], onChoose }) => {
     const styles = useStyles();
@@ -40,8 +42,10 @@ const Day = ({ day, today, isChosen, sessions = [], onChoose }) => {
 
 const DayGrid = ({ page, view, byDay, today, chosenDay, onChoose, onTurn }) => {
     const styles = useStyles();
+    // On a small phone the grid takes some of the gutter, to keep each day wide enough for a thumb.
+    const spare = (useWindowDimensions().width - WEEK_WIDTH) / 2 - GUTTER;
     return (
-        <Card flush>
+        <Card flush style={{ marginHorizontal: Math.min(0, spare) }}>
             <View style={styles.grid}>
                 <Pager title={page.title} unit={view} onTurn={onTurn} />
                 <Row gap={0} aria-hidden style={styles.weekdays}>
@@ -84,7 +88,7 @@ const DayGrid = ({ page, view, byDay, today, chosenDay, onChoose, onTurn }) => {
 };
 
 const useStyles = themedStyles((colours) => ({
-    grid: { paddingHorizontal: 6, paddingBottom: 4 },
+    grid: { paddingHorizontal: 2, paddingBottom: 4 },
     weekdays: { marginBottom: 4 },
     cell: { flex: 1, minWidth: 0 },
     day: { alignItems: 'center', gap: 3, borderRadius: radius.field, borderWidth: 1, borderColor: 'transparent' },

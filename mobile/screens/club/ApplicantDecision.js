@@ -6,6 +6,7 @@ import Fault from '../../components/Fault';
 import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
 import { useChangeMember } from '../../src/hooks/club';
+import { useShare } from '../../src/hooks/useShare';
 import { showToast } from '../../src/services/toast';
 import { GAP, GUTTER, radius, themedStyles } from '../../src/theme';
 
@@ -25,16 +26,18 @@ const ApplicantDecision = ({ applicant: { id, name }, children }) => {
 
     return (
         <Column gap={8} style={styles.row}>
-            <Row>
-                {children}
-                <IconButton
-                    icon="close"
-                    size={20}
-                    label={`Decline ${name}`}
-                    onPress={() => setDeclining(true)}
-                    style={styles.decline}
-                />
-                <Button compact title="Approve" label={`Approve ${name}`} onPress={approve} />
+            <Row wrap>
+                <Column style={useShare()(110)}>{children}</Column>
+                <Row>
+                    <IconButton
+                        icon="close"
+                        size={20}
+                        label={`Decline ${name}`}
+                        onPress={() => setDeclining(true)}
+                        style={styles.decline}
+                    />
+                    <Button compact title="Approve" label={`Approve ${name}`} onPress={approve} />
+                </Row>
             </Row>
             <Fault error={approval.error} />
             {isDeclining && (

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { ageOn } from '../../../rules/permissions';
 import Avatar from '../../components/Avatar';
 import Button from '../../components/Button';
@@ -25,7 +24,7 @@ const Applicant = ({ applicant }) => {
     const age = ageOn(birthDate, time.day());
     return (
         <ApplicantDecision applicant={applicant}>
-            <Tap onPress={() => navigation.navigate('Member', { memberId: id })} style={styles.who}>
+            <Tap onPress={() => navigation.navigate('Member', { memberId: id })}>
                 <ListRow
                     bare
                     leading={!isNarrow && <Avatar name={name} size={36} />}
@@ -61,9 +60,5 @@ const Applicants = ({ count }) => {
         </>
     );
 };
-
-const styles = StyleSheet.create({
-    who: { flex: 1 },
-});
 
 export default Applicants;

@@ -5,7 +5,7 @@ import Loaded from '../../components/Loaded';
 import RowGroup from '../../components/RowGroup';
 import SavedSwitchRow from '../../components/SavedSwitchRow';
 import Screen from '../../components/Screen';
-import { useChangeClub, useClub } from '../../src/hooks/club';
+import { useChangeClub, useClub, useOverview } from '../../src/hooks/club';
 import { useConditions } from '../../src/hooks/conditions';
 import { cityOf } from '../../src/utils/timeZones';
 import BankSheet from './BankSheet';
@@ -22,10 +22,17 @@ const SHEETS = {
     timeZone: TimeZoneSheet,
 };
 
+const offOnServer = (subject) => ({
+    tone: 'second',
+    detail: `${subject} off on your club's server`,
+    onPress: undefined,
+});
+
 const ClubSettingsScreen = ({ navigation, route }) => {
     const query = useClub();
     const change = useChangeClub();
     const gaugeName = useConditions().data?.river?.stationName ?? 'No level from it yet';
+    const { hasRiver = true, hasWeather = true } = useOverview().data ?? {};
     const OpenSheet = SHEETS[route.params?.sheet];
     const opening = (sheet) => () => navigation.setParams({ sheet });
 
@@ -86,6 +93,7 @@ const ClubSettingsScreen = ({ navigation, route }) => {
                                 title="Location"
                                 detail={hasPosition(club) ? positionInWords(club) : 'Not set'}
                                 onPress={opening('position')}
+                                {...(!hasWeather && offOnServer('Weather is'))}
                             />
                             <ListRow
                                 icon="water-outline"
@@ -93,6 +101,7 @@ const ClubSettingsScreen = ({ navigation, route }) => {
                                 title="River gauge"
                                 detail={club.gaugeStationId ? gaugeName : 'Not set'}
                                 onPress={() => navigation.navigate('Gauge')}
+                                {...(!hasRiver && offOnServer('River levels are'))}
                             />
                         </RowGroup>
                         {OpenSheet && <OpenSheet club={club} onClose={opening(null)} />}

@@ -34,12 +34,7 @@ const JoiningCard = ({ club }) => {
                         <AppText size="caps" tone="onColour">
                             Joining code
                         </AppText>
-                        <AppText
-                            size={isNarrow ? 'subheading' : 'heading'}
-                            tone="onColour"
-                            lines={1}
-                            adjustsFontSizeToFit
-                        >
+                        <AppText size={isNarrow ? 'subheading' : 'heading'} tone="onColour" fits>
                             {club.joinCode}
                         </AppText>
                         <AppText size="small" tone="onColour">

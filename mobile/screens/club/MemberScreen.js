@@ -49,12 +49,7 @@ const Profile = ({ member }) => {
             {member.status === 'pending' && (
                 <Card flush edge="amber">
                     <ApplicantDecision applicant={member}>
-                        <ListRow
-                            bare
-                            title="Asked to join"
-                            detail={time.recently(member.joinedAt)}
-                            style={styles.asked}
-                        />
+                        <ListRow bare title="Asked to join" detail={time.recently(member.joinedAt)} />
                     </ApplicantDecision>
                 </Card>
             )}
@@ -79,7 +74,6 @@ const MemberScreen = ({ route }) => {
 const styles = StyleSheet.create({
     head: { paddingVertical: GAP },
     pills: { justifyContent: 'center' },
-    asked: { flex: 1 },
 });
 
 export default MemberScreen;

@@ -39,8 +39,8 @@ const PermissionsScreen = () => {
     const [role, setRole] = useState('coach');
 
     return (
-        <Screen title="Roles" subtitle={ROLE_NAMES[role]} refreshedAt={permissions.dataUpdatedAt}>
-            <Chips label="Role" options={ROLE_OPTIONS} value={role} onChange={setRole} />
+        <Screen title="Roles" refreshedAt={permissions.dataUpdatedAt}>
+            <Chips wrap label="Role" options={ROLE_OPTIONS} value={role} onChange={setRole} />
             {role === 'member' ? (
                 <InlineNotice text="Everyone has this role. Whatever you turn on here, the whole club can do." />
             ) : (

@@ -12,7 +12,7 @@ const ConditionsTiles = () => {
     if (!weather && !river) return null;
     return (
         <>
-            <Row gap={GAP} style={styles.tiles}>
+            <Row wrap gap={GAP} style={styles.tiles}>
                 {weather && <ReadingTile reading={weather} isAlone={!river} {...weatherInWords(weather)} />}
                 {river && (
                     <ReadingTile

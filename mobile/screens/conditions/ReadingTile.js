@@ -7,6 +7,7 @@ import Pill from '../../components/Pill';
 import Row from '../../components/Row';
 import { useClubScope } from '../../src/context/MembershipContext';
 import { useNow } from '../../src/hooks/useNow';
+import { useShare } from '../../src/hooks/useShare';
 import { GAP } from '../../src/theme';
 
 /** One reading and when it was taken. The phone judges its age, so that a cached one goes stale too. */
@@ -17,7 +18,7 @@ const ReadingTile = ({ title, reading, value, details, icon, tone, isAlone }) =>
     const readAt = time.at(reading.readAt);
 
     return (
-        <Card accessible style={styles.tile}>
+        <Card accessible style={[useShare()(132), styles.tile]}>
             <Row spread wrap gap={2}>
                 <AppText size="caps" tone="faint">
                     {title}
@@ -44,7 +45,7 @@ const ReadingTile = ({ title, reading, value, details, icon, tone, isAlone }) =>
 };
 
 const styles = StyleSheet.create({
-    tile: { flex: 1, gap: 2, padding: GAP, paddingLeft: 14, paddingRight: 10 },
+    tile: { gap: 2, padding: GAP, paddingLeft: 14, paddingRight: 10 },
 });
 
 export default ReadingTile;

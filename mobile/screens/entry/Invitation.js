@@ -4,7 +4,7 @@ import { useInvitation } from '../../src/hooks/memberships';
 /** Names the club that a joining link's `code` leads to. */
 const Invitation = ({ code, memberships = [], text }) => {
     const { data, error } = useInvitation(code);
-    const mine = memberships.find(({ clubName }) => clubName === data?.clubName);
+    const mine = memberships.find(({ clubId }) => clubId === data?.clubId);
 
     if (error?.code === 'not_found') {
         return (

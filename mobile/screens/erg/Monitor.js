@@ -17,8 +17,10 @@ const Figure = ({ name, value, unit }) => (
         role="group"
         aria-label={[name, value ?? 'not known yet', value && unit].filter(Boolean).join(' ')}
     >
-        <Caption tone="onColour">{name}</Caption>
-        <AppText size="display" tone="onColour" lines={1} adjustsFontSizeToFit>
+        <Caption fits tone="onColour">
+            {name}
+        </Caption>
+        <AppText size="display" tone="onColour" fits>
             {value ?? '–'}
             {unit && <AppText size="subheading" tone="onColour">{` ${unit}`}</AppText>}
         </AppText>

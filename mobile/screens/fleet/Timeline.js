@@ -5,6 +5,7 @@ import Column from '../../components/Column';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import { useClubScope } from '../../src/context/MembershipContext';
+import { useIsNarrow } from '../../src/hooks/useIsNarrow';
 import { GAP, GUTTER, radius, themedStyles, tint, TOUCH, useColours } from '../../src/theme';
 import { dayTimeline } from '../../src/utils/dayTimeline';
 import { bookingStanding } from '../../src/utils/fleetWords';
@@ -16,6 +17,7 @@ const Block = ({ entry, now, onPress, style }) => {
     const styles = useStyles();
     const colours = useColours();
     const { time, memberId } = useClubScope();
+    const isNarrow = useIsNarrow();
     const { label, icon, tone } = bookingStanding(entry, now);
     const who = entry.memberId === memberId ? 'You' : (entry.memberName ?? entry.title);
     const span = time.span(entry.start, entry.end);
@@ -40,9 +42,11 @@ const Block = ({ entry, now, onPress, style }) => {
                     </AppText>
                 </Column>
                 <Icon name={icon} size={13} tone={ink(tone)} />
-                <AppText size="tiny" tone={ink(tone)}>
-                    {label}
-                </AppText>
+                {!isNarrow && (
+                    <AppText size="tiny" tone={ink(tone)}>
+                        {label}
+                    </AppText>
+                )}
             </Row>
         </Card>
     );

@@ -4,10 +4,11 @@ import ListRow from '../../components/ListRow';
 import Loaded from '../../components/Loaded';
 import Row from '../../components/Row';
 import RowGroup from '../../components/RowGroup';
-import { useMembership } from '../../src/context/MembershipContext';
+import { useMay, useMembership } from '../../src/context/MembershipContext';
 import { useClub } from '../../src/hooks/club';
 
 const BankDetails = () => {
+    const isOwner = useMay('owner');
     const reference = <CopyValue label="Reference" value={useMembership().paymentReference} />;
     return (
         <Loaded query={useClub()} skeleton={[160]}>
@@ -28,7 +29,7 @@ const BankDetails = () => {
                             icon="business-outline"
                             tone="blue"
                             title="No bank details yet"
-                            detail="Ask your treasurer where to send it"
+                            detail={isOwner ? 'Add them in Club settings' : 'Ask your treasurer where to send it'}
                         />
                         {reference}
                     </RowGroup>

@@ -13,7 +13,7 @@ const Total = ({ label, pence, tone, action, kind, note }) => (
             <AppText size="caps" tone="faint">
                 {label}
             </AppText>
-            <AppText size={pence < 100_000 ? 'title' : 'subheading'} tone={tone} lines={1} adjustsFontSizeToFit>
+            <AppText size={pence < 100_000 ? 'title' : 'subheading'} tone={tone} fits>
                 {pounds(pence)}
             </AppText>
         </Column>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { placesLeft } from '../../../rules/answering';
-import { counted, firstName } from '../../../rules/words';
+import { byName, counted, firstName } from '../../../rules/words';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import CapacityBar from '../../components/CapacityBar';
@@ -22,7 +22,7 @@ const Attendees = ({ session, isOver }) => {
     const isMe = (person) => person.memberId === memberId;
     const coming = (session.attendance ?? [])
         .filter(({ state }) => state === 'signed_up')
-        .sort((a, b) => isMe(b) - isMe(a));
+        .sort((a, b) => isMe(b) - isMe(a) || byName(a, b));
     const isFull = placesLeft(session) === 0;
     const firstFew = coming.slice(0, 3).map((person) => (isMe(person) ? 'You' : firstName(person.name)));
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import ListRow from '../../components/ListRow';
@@ -7,9 +8,14 @@ import Sheet from '../../components/Sheet';
 import { useClubScope } from '../../src/context/MembershipContext';
 import { sessionLabel } from '../../src/utils/sessionWords';
 
-/** The members who gave one answer to a session, with their reasons where the viewer may see those. */
+/** Some of a session's people, each with their `place` in a boat or any reason that the viewer may see. */
 const PeopleSheet = ({ title, session, query, onClose }) => {
+    const navigation = useNavigation();
     const { time, memberId } = useClubScope();
+    const openProfile = (person) => {
+        onClose();
+        navigation.navigate('Member', { memberId: person.memberId });
+    };
     return (
         <Sheet title={title} subtitle={sessionLabel(session, time)} scrolls={false} onClose={onClose}>
             <QueryList
@@ -26,7 +32,8 @@ const PeopleSheet = ({ title, session, query, onClose }) => {
                     <ListRow
                         leading={<Avatar name={person.name} isMe={person.memberId === memberId} size={36} />}
                         title={person.name}
-                        detail={person.reason}
+                        detail={person.place ?? person.reason}
+                        onPress={() => openProfile(person)}
                         trailing={person.late && <Pill label="After the start" icon="time-outline" tone="amber" />}
                     />
                 )}

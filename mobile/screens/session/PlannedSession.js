@@ -22,9 +22,11 @@ const PlannedSession = ({ session, isOver }) => {
             <MyAbsence session={session} />
             <SessionFacts session={session} />
             <CoachButtons session={session} isOver={isOver} />
-            {myCrew && <LineUp crew={myCrew} isOver={isOver} />}
+            {myCrew && <LineUp crew={myCrew} {...{ session, isOver }} />}
             <Attendees session={session} isOver={isOver} />
-            {session.crews?.map((crew) => crew !== myCrew && <LineUp key={crew.id} crew={crew} isOver={isOver} />)}
+            {session.crews?.map(
+                (crew) => crew !== myCrew && <LineUp key={crew.id} crew={crew} {...{ session, isOver }} />,
+            )}
             {session.type === 'water' && session.crews?.length === 0 && !isOver && <NoCrews session={session} />}
             {!isOver && (holdsAPlace ? <DeclineButton session={session} /> : <SessionLinks session={session} />)}
             {manages && session.fees && <CoachTools session={session} />}

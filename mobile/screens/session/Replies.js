@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { byName } from '../../../rules/words';
 import Avatar from '../../components/Avatar';
 import Heading from '../../components/Heading';
 import ListRow from '../../components/ListRow';
@@ -48,7 +49,7 @@ const Replies = ({ session }) => {
             )}
             {open &&
                 (open.state ? (
-                    <PeopleSheet {...sheet} query={{ data: who(open.state) }} />
+                    <PeopleSheet {...sheet} query={{ data: who(open.state).sort(byName) }} />
                 ) : (
                     <UnansweredSheet {...sheet} />
                 ))}

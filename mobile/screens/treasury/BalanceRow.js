@@ -7,6 +7,7 @@ import Column from '../../components/Column';
 import Pill from '../../components/Pill';
 import Row from '../../components/Row';
 import Tap from '../../components/Tap';
+import { useShare } from '../../src/hooks/useShare';
 import { GAP, GUTTER } from '../../src/theme';
 import { pillOfDebt } from '../../src/utils/chargeWords';
 
@@ -16,8 +17,8 @@ const BalanceRow = ({ balance: { id, name, status, paymentReference, balancePenc
         <Tap onPress={() => navigation.navigate('MemberMoney', { memberId: id, name })} style={styles.row}>
             <Avatar name={name} size={36} />
             <Column fill gap={2}>
-                <Row top>
-                    <Column fill>
+                <Row top wrap rowGap={0}>
+                    <Column style={useShare()(100)}>
                         <AppText size="strong">{name}</AppText>
                     </Column>
                     {owedPence > 0 && (

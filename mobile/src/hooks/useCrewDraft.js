@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { asDraft, keeping, lineUpChanges } from '../../../rules/lineUp';
-import { firstName } from '../../../rules/words';
+import { byName, firstName } from '../../../rules/words';
 
 const byId = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
 
@@ -13,7 +13,7 @@ const signedUpIn = (attendance) => {
             const isShared = firsts.indexOf(firsts[index]) !== firsts.lastIndexOf(firsts[index]);
             return { id: memberId, name, shortName: isShared ? name : firsts[index] };
         })
-        .sort((a, b) => a.name.localeCompare(b.name));
+        .sort(byName);
 };
 
 /**
