@@ -11,7 +11,7 @@ import Tap from './Tap';
 // A part that would squeeze the words goes beneath them.
 const Beside = ({ trailing, children }) => (
     <Row fill wrap gap={GAP} rowGap={4}>
-        <Column style={useShare()(100)}>{children}</Column>
+        <Column style={useShare()(92)}>{children}</Column>
         {trailing}
     </Row>
 );

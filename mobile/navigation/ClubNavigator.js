@@ -2,6 +2,7 @@ import { useClub } from '../src/hooks/club';
 import { useErgBests, useErgResults } from '../src/hooks/erg';
 import { useBoats } from '../src/hooks/fleet';
 import { useLogbook } from '../src/hooks/logbook';
+import { useTakesCards } from '../src/hooks/payments';
 import { useScheduleKeptOffline } from '../src/hooks/sessions';
 import ClubTabs from './ClubTabs';
 import { OVER_TABS } from './routes';
@@ -13,6 +14,7 @@ const SCREENS = { Tabs: ClubTabs, ...OVER_TABS };
 const KeptOffline = () => {
     useScheduleKeptOffline();
     useClub();
+    useTakesCards();
     useErgResults();
     useErgBests();
     useLogbook();

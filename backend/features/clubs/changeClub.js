@@ -4,7 +4,7 @@ import { findClub, lockClub, renewJoinCode, saveClub } from './queries.js';
 
 export const changeClub = async ({ db, club, body }) => {
     await saveClub(db, { ...(await lockClub(db, club.id)), ...body });
-    announceStale(db, rooms.club(club.id), ['club', 'me']);
+    announceStale(db, rooms.club(club.id), ['club', 'me', 'conditions']);
     return findClub(db, club.id);
 };
 

@@ -8,7 +8,7 @@ import { useSave } from './useSave';
 
 export const useClub = () => useClubQuery(['club'], api.readClub);
 
-export const useChangeClub = () => useSave(api.changeClub, ['club', 'me']);
+export const useChangeClub = () => useSave(api.changeClub, ['club', 'me', 'conditions']);
 
 export const useReplaceJoinCode = () => useSave(api.replaceJoinCode, ['club']);
 
