@@ -22,7 +22,9 @@ const readResetCode = (pasted) => {
     return code.length === RESET_CODE.digits && /^\d+$/.test(code) ? code : null;
 };
 
-export const naming = z.object({ name: text(80, 'Enter your name.') });
+export const LONGEST_NAME = 80;
+
+export const naming = z.object({ name: text(LONGEST_NAME, 'Enter your name.') });
 
 export const registration = naming.extend({ email, password: newPassword });
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LONGEST_NAME } from './accounts.js';
 import { anyText, day, flag, oneOf, optionalText, text, timeZone, typed } from './fields.js';
 import { ACTIONS, ROLES } from './permissions.js';
 import { readPosition } from './position.js';
@@ -75,6 +76,7 @@ export const memberChanges = z
             .array(oneOf(ROLES), "Choose the member's roles.")
             .max(20, "Choose the member's roles.")
             .transform((roles) => ROLES.filter((role) => role === 'member' || roles.includes(role))),
+        name: text(LONGEST_NAME, 'Enter their name.'),
         birthDate,
     })
     .partial();

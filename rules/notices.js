@@ -11,7 +11,7 @@ const KINDS_BY_TOPIC = {
     fleet: ['damage_reported', 'booking_cancelled', 'boat_recalled'],
     payments: ['charge_raised', 'payment_update', 'payment_reminder', 'late_withdrawal', 'topup_waiting'],
     challenges: ['challenge_complete'],
-    membership: ['member_waiting', 'birth_date_changed'],
+    membership: ['member_waiting', 'name_changed', 'birth_date_changed'],
     safeguarding: ['report_filed', 'junior_conversation', 'junior_changed'],
 };
 

@@ -48,6 +48,7 @@ export const clubSamples = (make, { club, friend, neighbour, inPrivate }) => {
         'PATCH …/members/:id': about(club.addApplicant, {
             status: 'active',
             roles: ['coach'],
+            name: 'Robin Vale',
             birthDate: '1991-02-03',
         }),
         'GET …/gauges': () => ({ query: { search: 'Ashcombe' } }),

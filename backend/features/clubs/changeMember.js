@@ -3,7 +3,7 @@ import { announceMembership, announceStale, rooms } from '../../live/announce.js
 import { removeMember, requireAnotherOwner } from '../../steps/removeMember.js';
 import { notAllowed, notFound } from '../../support/refusal.js';
 import { retractNotices } from '../notices/queries.js';
-import { tellOfBirthDateChange, welcome } from './memberNotices.js';
+import { tellOfBirthDateChange, tellOfNameChange, welcome } from './memberNotices.js';
 import { findMember, saveMember, waitingSlotOf } from './memberQueries.js';
 import { memberViewFor } from './memberView.js';
 import { requireRoomForOneMore } from './planLimit.js';
@@ -27,6 +27,7 @@ export const changeMember = async ({ db, club, member: manager, params, body }) 
 
     const saved = await saveMember(db, after);
     if (isApproval) await Promise.all([retractNotices(db, waitingSlotOf(saved)), welcome(db, club, saved)]);
+    if (saved.name !== before.name) await tellOfNameChange(db, manager, saved);
     if (saved.birthDate !== before.birthDate) await tellOfBirthDateChange(db, club, manager, before, saved);
     announceMembership(db, saved);
     announceStale(db, rooms.club(club.id), ['members', 'club']);

@@ -160,6 +160,17 @@ test('a member is told of a new birth date, and officers when it changes who is 
     );
 });
 
+test('a name is corrected only by those who manage members, and the member is told once', async () => {
+    const { owner, addMember } = await openClub(server);
+    const jamie = await addMember({ name: 'Jmaie Reid' });
+    assertRefused(await change(jamie, jamie, { name: owner.name }), 403, 'not_allowed');
+    assertRefused(await change(owner, jamie, { name: ' ' }), 400, 'invalid');
+    for (const name of [' Jamie Reid ', 'Jamie Reid']) await change(owner, jamie, { name });
+
+    assert.equal((await jamie.membership()).name, 'Jamie Reid');
+    assert.equal((await noticesOf(jamie, 'name_changed')).length, 1);
+});
+
 test('replacing the joining link stops the old code, and keeps those who are waiting', async () => {
     const { owner, joinCode, addApplicant } = await openClub(server);
     const [waiting, latecomer] = await Promise.all([addApplicant(), openAccount(server.url)]);

@@ -27,6 +27,17 @@ export const welcome = (db, club, member) =>
         body: 'You have been approved, and can now sign up for sessions.',
     });
 
+export const tellOfNameChange = (db, manager, member) =>
+    notify(db, [
+        {
+            memberId: member.id,
+            kind: 'name_changed',
+            title: 'Your name was changed',
+            body: `${manager.name} changed it. Check it on your profile.`,
+            subject: { aboutMemberId: member.id },
+        },
+    ]);
+
 /** A birth date decides whose conversations officers can read, so it never changes unseen. */
 export const tellOfBirthDateChange = async (db, club, manager, before, after) => {
     const today = clubTime(club.timeZone).day();

@@ -105,7 +105,7 @@ export const enrolMember = (db, { clubId, userId, name, birthDate, status, roles
 
 export const saveMember = (db, member) =>
     db.row(sql`
-        UPDATE members SET ${assignments(member, ['status', 'roles', 'birthDate'])}
+        UPDATE members SET ${assignments(member, ['status', 'roles', 'name', 'birthDate'])}
         WHERE id = ${member.id} RETURNING ${COLUMNS}`);
 
 export const forgetMembers = (db, userId) =>

@@ -10,6 +10,7 @@ import { copyText } from '../../src/services/clipboard';
 import { showToast } from '../../src/services/toast';
 import { rolesInWords } from '../../src/utils/roleWords';
 import BirthDateSheet from './BirthDateSheet';
+import MemberNameSheet from './MemberNameSheet';
 import RolesSheet from './RolesSheet';
 
 const FULL_DATE = 'D MMMM YYYY';
@@ -37,6 +38,9 @@ const MemberDetails = ({ member }) => {
                         detail={rolesInWords(roles)}
                         onPress={() => setSheet('roles')}
                     />
+                )}
+                {manages && (
+                    <ListRow icon="person-outline" title="Name" detail={member.name} onPress={() => setSheet('name')} />
                 )}
                 <ListRow
                     icon="gift-outline"
@@ -66,10 +70,11 @@ const MemberDetails = ({ member }) => {
             </RowGroup>
             {!manages && (
                 <AppText size="small" tone="faint" centred>
-                    Only you and those who manage members see these. Ask them to correct your date of birth.
+                    Only you and those who manage members see these. Ask them to correct your name or date of birth.
                 </AppText>
             )}
             {sheet === 'roles' && <RolesSheet member={member} onClose={() => setSheet(null)} />}
+            {sheet === 'name' && <MemberNameSheet member={member} onClose={() => setSheet(null)} />}
             {sheet === 'birthDate' && <BirthDateSheet member={member} onClose={() => setSheet(null)} />}
         </>
     );

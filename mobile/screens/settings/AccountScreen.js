@@ -16,6 +16,7 @@ import LeaveClubSheet from './LeaveClubSheet';
 const AccountScreen = () => {
     const { data: me } = useMe();
     const membership = useMembership();
+    const { name } = membership ?? me;
     const [sheet, setSheet] = useState(null);
     const close = () => setSheet(null);
 
@@ -23,11 +24,11 @@ const AccountScreen = () => {
         <Screen title="Account" actions={null}>
             <Card>
                 <Column centred>
-                    <Avatar isMe name={me.name} size={64} />
+                    <Avatar isMe name={name} size={64} />
                 </Column>
                 <Column gap={2}>
                     <AppText size="heading" role="heading" centred>
-                        {me.name}
+                        {name}
                     </AppText>
                     <AppText tone="second" centred>
                         {me.email ?? 'Apple shared no e-mail address'}

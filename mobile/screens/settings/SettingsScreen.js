@@ -21,7 +21,8 @@ const APPEARANCES = [
 
 const SettingsScreen = ({ navigation }) => {
     const me = useMe();
-    const isInClub = useMembership() !== null;
+    const membership = useMembership();
+    const isInClub = membership !== null;
     const [appearance, setAppearance] = usePreference('appearance', 'phone');
 
     return (
@@ -31,9 +32,9 @@ const SettingsScreen = ({ navigation }) => {
                     <>
                         <RowGroup>
                             <ListRow
-                                leading={<Avatar isMe name={name} size={52} />}
+                                leading={<Avatar isMe name={membership?.name ?? name} size={52} />}
                                 accessibilityHint="Opens your account"
-                                title={name}
+                                title={membership?.name ?? name}
                                 detail={email ?? 'Apple account'}
                                 detailLines={1}
                                 onPress={() => navigation.navigate('Account')}

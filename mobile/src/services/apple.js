@@ -1,6 +1,7 @@
 import { appleAuth, appleAuthAndroid } from '@invertase/react-native-apple-authentication';
+import { LONGEST_NAME } from '../../../rules/accounts';
 
-const nameFrom = (...parts) => parts.filter(Boolean).join(' ').slice(0, 80);
+const nameFrom = (...parts) => parts.filter(Boolean).join(' ').slice(0, LONGEST_NAME);
 
 const askOnIos = async () => {
     const { identityToken, nonce, authorizationCode, fullName } = await appleAuth.performRequest({

@@ -30,6 +30,7 @@ const KINDS = {
     payment_reminder: { icon: 'alarm-outline', tone: 'red', open: inClubTab('Payments') },
     news: { icon: 'megaphone-outline', tone: 'violet', open: screen('NewsPost', 'newsId') },
     member_waiting: { icon: 'person-add-outline', tone: 'amber', open: inClubTab('ClubAdmin') },
+    name_changed: { icon: 'person-outline', tone: 'blue', open: member },
     birth_date_changed: { icon: 'gift-outline', tone: 'blue', open: member },
     junior_changed: { icon: 'shield-checkmark-outline', tone: 'blue', open: member },
     junior_conversation: { icon: 'shield-checkmark-outline', tone: 'blue', open: thread },
