@@ -3,17 +3,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startServer } from '../backend/server.js';
 import { readSettings } from '../backend/settings.js';
-import { importAll } from '../backend/support/importAll.js';
+import { fillDemoClub } from './demoClub/index.js';
 import { buildPreview } from './preview/build.js';
 import { servePreview } from './preview/serve.js';
 import { startStandIns } from './standIns/startAll.js';
-
-const here = new URL('./', import.meta.url);
-
-// Each numbered file in demoClub/ adds to the same `demo`, in order.
-const fillClub = async (demo) => {
-    for (const { value: fill } of await importAll(here, /^demoClub\/\d.*\.js$/)) await fill(demo);
-};
 
 const describeForFrame = async ({ people }, standIns) => ({
     login: { email: people.jamie.email, password: people.jamie.password },
@@ -33,8 +26,7 @@ export const startDemo = async (port) => {
     const own = { PORT: 0, DATA_DIR: join(folder, 'data'), LOG_LEVEL: 'warn', REQUESTS_PER_MINUTE: 100_000 };
     const server = await startServer(readSettings({ ...own, ...standIns.settings }));
 
-    const demo = { server };
-    await Promise.all([fillClub(demo), buildPreview(built)]);
+    const [demo] = await Promise.all([fillDemoClub(server), buildPreview(built)]);
     await writeFile(join(built, 'demo.json'), JSON.stringify(await describeForFrame(demo, standIns)));
     const preview = await servePreview(built, server.url, port);
 

@@ -24,7 +24,7 @@ const testsUnder = (path) =>
 let files = paths.flatMap(testsUnder);
 if (options.browser && !findBrowser()) {
     console.error(`${NO_BROWSER} The journeys are skipped.`);
-    files = files.filter((file) => !file.includes('journeys'));
+    files = files.filter((file) => !/^test.(journeys|roles)/.test(file));
     if (process.env.CI || files.length === 0) process.exit(process.env.CI ? 1 : 0);
 }
 

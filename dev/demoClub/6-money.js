@@ -25,6 +25,22 @@ const withdrawLate = async ({ club, people: { jamie, cara, tom }, time, server }
     await cara.answer(session, 'withdrawn', { tappedAt: inHours(-0.7, start) });
 };
 
+// Each entry keeps its order, and is dated before any session that it or a later one paid for.
+const spreadOverThePast = async (db) => {
+    await db.rows(sql`ALTER TABLE ledger DISABLE TRIGGER ledger_is_permanent`);
+    await db.rows(sql`
+        UPDATE ledger SET created_at = dated.at FROM (
+            SELECT ledger.id, min(least(start, now())) OVER later - count(*) OVER later * interval '1451 minutes' AS at
+            FROM ledger LEFT JOIN charges ON charges.id = charge_id LEFT JOIN sessions ON sessions.id = session_id
+            WHERE ledger.amount_pence < 0 OR session_id IS NULL
+            WINDOW later AS (PARTITION BY ledger.member_id ORDER BY ledger.seq DESC)
+        ) dated WHERE dated.id = ledger.id`);
+    await db.rows(sql`ALTER TABLE ledger ENABLE TRIGGER ledger_is_permanent`);
+    await db.rows(sql`
+        UPDATE charges SET created_at = ledger.created_at, updated_at = ledger.created_at
+        FROM ledger WHERE charge_id = charges.id AND status = 'paid'`);
+};
+
 export default async (demo) => {
     const { people, time } = demo;
     const { david, jamie, isla, lucy, owen, sam } = people;
@@ -52,4 +68,5 @@ export default async (demo) => {
 
     await owen.post('topups', { amountPence: 2000 });
     await sam.post('topups', { amountPence: 1500 });
+    await spreadOverThePast(demo.server.db);
 };

@@ -75,5 +75,5 @@ export default async ({ server, people, time }) => {
         FROM messages WHERE channel_id = channels.id AND seq = last_overseen_seq`);
     // What was sent before a member joined is not unread.
     await server.db.rows(sql`
-        UPDATE members SET joined_at = least(joined_at, now() - interval '1 week') WHERE status = 'active'`);
+        UPDATE members SET joined_at = least(joined_at, now() - interval '200 days') WHERE status = 'active'`);
 };

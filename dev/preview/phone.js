@@ -63,6 +63,11 @@ export const openPhone = async (browser, previewUrl, { person, width = 390, heig
         see: (text) => words(text).waitFor(),
         seeNo: (text) => words(text).waitFor({ state: 'hidden' }),
         tap: (name, role) => control(name, role).click(),
+        tapEach: async (...names) => {
+            for (const name of names) await control(name).click();
+        },
+        /** Taps a button that opens the phone's browser, and gives that page. */
+        leaveBy: async (name) => (await Promise.all([context.waitForEvent('page'), control(name).click()]))[0],
         choose: (name) => control(name, 'radio').click(),
         openTab: (name) => control(name, 'tab').click(),
         type: (label, text) => control(label, 'textbox').fill(text),

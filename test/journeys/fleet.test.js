@@ -160,7 +160,7 @@ test('acceptance 7: an unsafe report with a photo takes the boat out of service,
     await phone.see('Reported unsafe');
     await Promise.all([phone.setSignal(true), setCamera('working')]);
     await phone.see(/^That file is not a picture/);
-    for (const name of ['Take another photo', 'Take photo', 'Retake', 'Take photo']) await phone.tap(name);
+    await phone.tapEach('Take another photo', 'Take photo', 'Retake', 'Take photo');
     await phone.see('Retake');
     await phone.tap('Send the report');
     await phone.see('Wren is out of service.');

@@ -11,7 +11,7 @@ const { server, phoneOf } = await startJourneys(processor.settings);
 after(processor.stop);
 
 const openCheckout = async (phone, button) => {
-    const [page] = await Promise.all([phone.page.context().waitForEvent('page'), phone.tap(button)]);
+    const page = await phone.leaveBy(button);
     return {
         press: (name) => page.getByRole('button', { name }).click(),
         see: (text) => page.getByText(text).waitFor(),

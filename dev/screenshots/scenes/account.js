@@ -76,10 +76,10 @@ export default {
     'sign-out': {
         as: 'jamie',
         go: async (phone) => {
-            for (const name of [/^Messages/, /^Isla Grant /]) await phone.tap(name);
+            await phone.tapEach(/^Messages/, /^Isla Grant /);
             await phone.type('Message', 'I can bring the trailer keys.');
             await phone.setSignal(false);
-            for (const name of ['Back', 'Back', 'Sign up', 'Settings', 'Sign out']) await phone.tap(name);
+            await phone.tapEach('Back', 'Back', 'Sign up', 'Settings', 'Sign out');
             await phone.see('This message will be lost');
         },
     },

@@ -1,6 +1,6 @@
 import { apiClient } from '../../apiClient.js';
 import { addCrowd } from '../../crowd.js';
-import { openSession, scrollTo } from '../moves.js';
+import { openSession, scrollTo } from '../../preview/demoMoves.js';
 
 const onSession = (as, which, then) => ({
     as,
@@ -12,9 +12,8 @@ const onSession = (as, which, then) => ({
 
 const tapping =
     (...names) =>
-    async (phone) => {
-        for (const name of names) await phone.tap(name);
-    };
+    (phone) =>
+        phone.tapEach(...names);
 
 // These scenes come last, since they fill the club.
 const crowded = (then) => ({

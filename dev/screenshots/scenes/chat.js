@@ -25,7 +25,7 @@ const inOversight = (then) =>
 const reaching =
     (words, ...names) =>
     async (phone) => {
-        for (const name of names) await phone.tap(name);
+        await phone.tapEach(...names);
         await phone.see(words);
     };
 

@@ -1,11 +1,11 @@
-import { openSession, scrollTo } from '../moves.js';
+import { openSession, scrollTo } from '../../preview/demoMoves.js';
 
 /** From the Club tab, taps each control in turn, then waits for the last of `steps` to be on screen. */
 const fromClubTab = (as, ...steps) => ({
     as,
     go: async (phone) => {
         await phone.openTab('Club');
-        for (const name of steps.slice(0, -1)) await phone.tap(name);
+        await phone.tapEach(...steps.slice(0, -1));
         await phone.see(steps.at(-1));
     },
 });
@@ -25,6 +25,7 @@ export default {
     'member-own': fromClubTab('evie', /Your profile/, 'Date of birth'),
     'member-managed': onProfile(/David Lowe/, 'Date of birth'),
     'member-roles': onProfile(/David Lowe/, /^Roles/, 'Save roles'),
+    'member-name': onProfile(/Evie Shaw/, /^Name/, 'Correct the name'),
     'member-birth-date': onProfile(/Evie Shaw/, /^Date of birth/, 'Correct the date'),
     'member-remove': onProfile(/Ben Carter/, 'Remove from the club', 'Remove Ben'),
     admin: inAdmin('Nina Foster'),

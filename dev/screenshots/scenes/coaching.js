@@ -1,6 +1,6 @@
 import { inHours } from '../../openClub.js';
 import { carry, drag } from '../../preview/drag.js';
-import { openSession } from '../moves.js';
+import { openSession } from '../../preview/demoMoves.js';
 
 const planning = (then) => ({
     as: 'tom',
@@ -61,7 +61,7 @@ export default {
     dragging: building('eight', async (phone) => {
         await phone.tap('Clear');
         await drag(phone, 'Priya Nair', 'Stroke: empty');
-        for (const name of ['Bow: empty', 'Isla Grant', 'Owen Price', 'Lucy Chen', /^Seat 4/]) await phone.tap(name);
+        await phone.tapEach('Bow: empty', 'Isla Grant', 'Owen Price', 'Lucy Chen', /^Seat 4/);
         await carry(phone, 'Cara Walsh', 'Seat 6: empty');
     }),
     crew: building('eight', (phone) => phone.see('Every seat is filled.')),

@@ -2,7 +2,7 @@ const inNewClub = (tab, ...taps) => ({
     as: 'ruth',
     go: async (phone) => {
         await phone.openTab(tab);
-        for (const name of taps) await phone.tap(name);
+        await phone.tapEach(...taps);
         await phone.seeNo('Loading');
     },
 });

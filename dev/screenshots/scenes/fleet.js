@@ -1,4 +1,4 @@
-import { scrollTo } from '../moves.js';
+import { scrollTo } from '../../preview/demoMoves.js';
 
 const onFleet = (as, then) => ({
     as,
