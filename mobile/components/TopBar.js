@@ -61,7 +61,7 @@ const useStyles = themedStyles((colours) => ({
     content: { minHeight: 52, paddingHorizontal: 8 },
     // The title is centred until it needs the room that a side is not using.
     side: { flex: 1, minWidth: TOUCH },
-    titles: { flexShrink: 1 },
+    titles: { flexShrink: 1, marginHorizontal: 4 },
     twoActions: { minWidth: TOUCH * 2 },
     actions: { justifyContent: 'flex-end' },
     avatar: { paddingLeft: 8 },

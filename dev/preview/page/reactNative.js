@@ -20,14 +20,18 @@ const scalable = (Component) =>
         return <Component {...props} style={[style, scaled]} />;
     };
 
+const widthOf = (part) => part.getBoundingClientRect().width;
+
 const FittedText = (props) => {
     const text = useRef(null);
     useLayoutEffect(() => {
         const { current: element } = text;
+        const words = document.createRange();
+        words.selectNodeContents(element);
         const fit = () => {
             let size = Web.StyleSheet.flatten(props.style).fontSize;
             do element.style.fontSize = `${size}px`;
-            while (element.scrollWidth > element.clientWidth && (size -= 0.5) > 4);
+            while (widthOf(words) > widthOf(element) && (size -= 0.5) > 4);
         };
         const watch = new ResizeObserver(() => requestAnimationFrame(fit));
         watch.observe(element);

@@ -43,7 +43,7 @@ const SeatNames = ({ places, room }) => {
 
 const useStyles = themedStyles((colours) => ({
     names: { width: '100%', maxWidth: 416, alignSelf: 'center' },
-    name: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center', borderRadius: 10 },
+    name: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center', paddingHorizontal: 2, borderRadius: 10 },
     mine: { backgroundColor: colours.violet },
 }));
 
